@@ -1,0 +1,185 @@
+import { upsertById } from './collections';
+import { addDays } from './dates';
+import {
+  comparePrecedence,
+  getEffectivePeriodKey,
+  getRotationDay,
+  hasRepeatingShifts,
+  isTemporaryException,
+  listTemporaryExceptions,
+} from './rotations';
+import { copyRotation, isSameShiftType, replaceCycleDays } from './shiftTypes';
+import type {
+  DateRange,
+  IdGenerator,
+  LocalDate,
+  Rotation,
+  Schedule,
+  ShiftType,
+  TemporaryException,
+} from './types';
+
+export function getEffectiveRange(exception: TemporaryException): DateRange {
+  return { from: exception.effectiveFrom, to: exception.effectiveUntil };
+}
+
+/** Returns a temporary exception in which every date of `range` is a day off. */
+export function createDaysOffException(
+  profileId: string,
+  range: DateRange,
+  generateId: IdGenerator,
+): TemporaryException {
+  return {
+    id: generateId(),
+    profileId,
+    anchorDate: range.from,
+    cycleLength: 1,
+    effectiveFrom: range.from,
+    effectiveUntil: range.to,
+    note: null,
+    isBase: false,
+    segments: [],
+  };
+}
+
+/** Returns the other rotation with the effective period of `rotation`, which saving replaces. */
+export function findRotationWithSamePeriod(
+  rotations: readonly Rotation[],
+  { id, effectiveFrom, effectiveUntil }: Rotation,
+): Rotation | undefined {
+  return rotations.find(
+    (other) =>
+      other.effectiveFrom === effectiveFrom &&
+      other.effectiveUntil === effectiveUntil &&
+      other.id !== id,
+  );
+}
+
+/** Returns the other temporary exceptions that saving `exception` trims or removes. */
+export function findOverriddenExceptions(
+  rotations: readonly Rotation[],
+  exception: TemporaryException,
+): TemporaryException[] {
+  return listTemporaryExceptions(rotations, getEffectiveRange(exception)).filter(
+    (other) => other.id !== exception.id && comparePrecedence(other, exception) >= 0,
+  );
+}
+
+/**
+ * Returns the part of `exception` after `date`, or null when nothing of it would show. The part
+ * starts on the first date on which `exception` is active, because a later start raises its
+ * precedence and would otherwise hide a shorter exception that wins today.
+ */
+function getRemainderAfter(
+  rotations: readonly Rotation[],
+  exception: TemporaryException,
+  date: LocalDate,
+): TemporaryException | null {
+  let effectiveFrom = addDays(date, 1);
+  while (effectiveFrom <= exception.effectiveUntil) {
+    const active = getRotationDay(rotations, effectiveFrom).rotation;
+    if (!active || active.id === exception.id) return { ...exception, effectiveFrom };
+    effectiveFrom = addDays(effectiveFrom, 1);
+  }
+  return null;
+}
+
+/**
+ * Inserts or updates `rotation` so that it takes effect: a rotation with the same effective period
+ * is replaced, and temporary exceptions that would hide a temporary one are trimmed or removed.
+ */
+export function saveRotation(schedule: Schedule, rotation: Rotation): Schedule {
+  const replacedId = findRotationWithSamePeriod(schedule.rotations, rotation)?.id;
+  let rotations = schedule.rotations.filter(({ id }) => id !== replacedId);
+
+  if (isTemporaryException(rotation)) {
+    const others = rotations.filter(({ id }) => id !== rotation.id);
+    const overridden = findOverriddenExceptions(others, rotation);
+    const remaindersById = new Map(
+      overridden.map((other) => [
+        other.id,
+        getRemainderAfter(others, other, rotation.effectiveUntil),
+      ]),
+    );
+    rotations = rotations.flatMap((other) =>
+      remaindersById.has(other.id) ? (remaindersById.get(other.id) ?? []) : other,
+    );
+  }
+  return { ...schedule, rotations: upsertById(rotations, rotation) };
+}
+
+/**
+ * Makes `date` a day of `shiftType` through a one-day exception. The exception is dropped when the
+ * schedule gives the same day without it, and `schedule` itself is returned when nothing changes.
+ */
+export function assignShift(
+  schedule: Schedule,
+  date: LocalDate,
+  shiftType: ShiftType,
+  generateId: IdGenerator,
+): Schedule {
+  const range = { from: date, to: date };
+  const existing = listTemporaryExceptions(schedule.rotations, range).find(
+    ({ effectiveFrom, effectiveUntil }) => effectiveFrom === effectiveUntil,
+  );
+  const others = existing
+    ? schedule.rotations.filter((rotation) => rotation !== existing)
+    : schedule.rotations;
+  const underlyingDay = getRotationDay(others, date);
+  // Without repeating shifts, a date outside every temporary exception is not known to be off.
+  const isUnderlyingDayKnown =
+    hasRepeatingShifts(others) ||
+    (underlyingDay.rotation !== null && isTemporaryException(underlyingDay.rotation));
+
+  if (existing && isSameShiftType(getRotationDay([existing], date).segments, shiftType)) {
+    return schedule;
+  }
+  if (isUnderlyingDayKnown && isSameShiftType(underlyingDay.segments, shiftType)) {
+    return existing ? { ...schedule, rotations: others } : schedule;
+  }
+  const template = existing ?? createDaysOffException(schedule.profile.id, range, generateId);
+  const exception = replaceCycleDays({ ...template, anchorDate: date }, [shiftType], generateId);
+  return { ...schedule, rotations: upsertById(schedule.rotations, exception) };
+}
+
+/** Exchanges the shifts of two dates. */
+export function swapDays(
+  schedule: Schedule,
+  firstDate: LocalDate,
+  secondDate: LocalDate,
+  generateId: IdGenerator,
+): Schedule {
+  const firstSegments = getRotationDay(schedule.rotations, firstDate).segments;
+  const secondSegments = getRotationDay(schedule.rotations, secondDate).segments;
+  const halfSwapped = assignShift(schedule, firstDate, secondSegments, generateId);
+  return assignShift(halfSwapped, secondDate, firstSegments, generateId);
+}
+
+/** Takes `date` out of every temporary exception and leaves all other dates as they are. */
+export function revertDayToRotation(
+  schedule: Schedule,
+  date: LocalDate,
+  generateId: IdGenerator,
+): Schedule {
+  const covering = listTemporaryExceptions(schedule.rotations, { from: date, to: date }).sort(
+    (first, second) => comparePrecedence(second, first),
+  );
+  if (covering.length === 0) return schedule;
+
+  const coveringIds = new Set(covering.map(({ id }) => id));
+  const rotations = schedule.rotations.filter(({ id }) => !coveringIds.has(id));
+  const periodKeys = new Set(rotations.map(getEffectivePeriodKey));
+
+  for (const exception of covering) {
+    const head = { ...exception, effectiveUntil: addDays(date, -1) };
+    // A head with the period of an exception of higher precedence would never show.
+    const hasHead = exception.effectiveFrom < date && !periodKeys.has(getEffectivePeriodKey(head));
+    if (hasHead) {
+      rotations.push(head);
+      periodKeys.add(getEffectivePeriodKey(head));
+    }
+    const remainder = getRemainderAfter(schedule.rotations, exception, date);
+    if (remainder) rotations.push(hasHead ? copyRotation(remainder, generateId) : remainder);
+  }
+  return { ...schedule, rotations };
+}
