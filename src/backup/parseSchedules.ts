@@ -1,0 +1,117 @@
+import { assembleSchedules, type ScheduleRecords } from '../domain/records';
+import { getEffectivePeriodKey } from '../domain/rotations';
+import { truncateMiddle } from '../domain/textFormat';
+import type { Schedule } from '../domain/types';
+import { commitmentValidator } from '../domain/validation/commitmentValidator';
+import type { Validator } from '../domain/validation/createValidator';
+import { noteValidator } from '../domain/validation/noteValidator';
+import { profileValidator } from '../domain/validation/profileValidator';
+import { findCycleError, rotationRecordValidator } from '../domain/validation/rotationValidator';
+import { segmentValidator } from '../domain/validation/segmentValidator';
+import { createFileError, type FileResult } from './fileFormat';
+
+type RecordLists = Record<keyof ScheduleRecords, unknown>;
+
+/** `subject` names the record for the user, such as "Profile 2". */
+export function parseRecord<Entity>(
+  input: unknown,
+  validator: Validator<Entity>,
+  subject: string,
+): FileResult<Entity> {
+  const result = validator.parse(input);
+  if (result.ok) return { ok: true, data: result.value };
+  const field = truncateMiddle(result.field.slice(0, 200), 40);
+  const location = field === '' ? subject : `${subject}, "${field}"`;
+  return createFileError('invalidData', `${location}: ${result.message}.`);
+}
+
+function parseRecordList<Entity extends { id: string }>(
+  inputs: unknown,
+  validator: Validator<Entity>,
+  entityName: string,
+  hasParent: (entity: Entity) => boolean,
+): FileResult<Entity[]> {
+  if (!Array.isArray(inputs)) {
+    return createFileError('invalidData', `The ${entityName.toLowerCase()}s are not a list.`);
+  }
+  const entitiesById = new Map<string, Entity>();
+  for (const input of inputs) {
+    const subject = `${entityName} ${entitiesById.size + 1}`;
+    const result = parseRecord(input, validator, subject);
+    if (!result.ok) return result;
+    if (entitiesById.has(result.data.id)) {
+      return createFileError('invalidData', `${subject} has the same id as an earlier one.`);
+    }
+    if (!hasParent(result.data)) {
+      return createFileError('invalidData', `${subject} belongs to something not in the file.`);
+    }
+    entitiesById.set(result.data.id, result.data);
+  }
+  return { ok: true, data: [...entitiesById.values()] };
+}
+
+function parseRecords(lists: RecordLists): FileResult<ScheduleRecords> {
+  const profiles = parseRecordList(lists.profiles, profileValidator, 'Profile', () => true);
+  if (!profiles.ok) return profiles;
+  const profileIds = new Set(profiles.data.map(({ id }) => id));
+  const hasProfile = ({ profileId }: { profileId: string }) => profileIds.has(profileId);
+
+  const rotations = parseRecordList(
+    lists.rotations,
+    rotationRecordValidator,
+    'Rotation',
+    hasProfile,
+  );
+  if (!rotations.ok) return rotations;
+  const rotationIds = new Set(rotations.data.map(({ id }) => id));
+
+  const segments = parseRecordList(lists.segments, segmentValidator, 'Shift', ({ rotationId }) =>
+    rotationIds.has(rotationId),
+  );
+  if (!segments.ok) return segments;
+  const commitments = parseRecordList(
+    lists.commitments,
+    commitmentValidator,
+    'Commitment',
+    hasProfile,
+  );
+  if (!commitments.ok) return commitments;
+  const notes = parseRecordList(lists.notes, noteValidator, 'Note', hasProfile);
+  if (!notes.ok) return notes;
+
+  return {
+    ok: true,
+    data: {
+      profiles: profiles.data,
+      rotations: rotations.data,
+      segments: segments.data,
+      commitments: commitments.data,
+      notes: notes.data,
+    },
+  };
+}
+
+function findScheduleError({ profile, rotations }: Schedule): string | null {
+  const periodKeys = new Set<string>();
+  for (const rotation of rotations) {
+    const name = rotation.isBase ? 'main rotation' : `exception from ${rotation.effectiveFrom}`;
+    const periodKey = getEffectivePeriodKey(rotation);
+    if (periodKeys.has(periodKey)) return `${profile.name} has a second ${name}.`;
+    periodKeys.add(periodKey);
+    const cycleError = findCycleError(rotation);
+    if (cycleError !== null) return `${profile.name}, ${name}: ${cycleError}.`;
+  }
+  return null;
+}
+
+/** Validates every record, id and reference of a file, and returns the schedules or the first error. */
+export function parseSchedules(lists: RecordLists): FileResult<Schedule[]> {
+  const records = parseRecords(lists);
+  if (!records.ok) return records;
+  const schedules = assembleSchedules(records.data);
+  for (const schedule of schedules) {
+    const errorMessage = findScheduleError(schedule);
+    if (errorMessage !== null) return createFileError('invalidData', errorMessage);
+  }
+  return { ok: true, data: schedules };
+}
