@@ -1,0 +1,23 @@
+import { Kysely, sql } from 'kysely';
+import { GenericSqliteDialect } from 'kysely-generic-sqlite';
+
+import type { SqliteConnection, SqlValue } from '../platform/services';
+import { migrateDatabase } from './migrations';
+import type { Tables } from './schema';
+
+export type PlannerDatabase = Kysely<Tables>;
+
+/** Enables foreign keys and migrates the schema. The caller closes `connection`. */
+export async function openDatabase(connection: SqliteConnection): Promise<PlannerDatabase> {
+  const dialect = new GenericSqliteDialect(() => ({
+    db: connection,
+    close: () => connection.close(),
+    query: async (_isSelect, statement, parameters = []) => ({
+      rows: await connection.executeQuery(statement, parameters as readonly SqlValue[]),
+    }),
+  }));
+  const database = new Kysely<Tables>({ dialect });
+  await sql`PRAGMA foreign_keys = ON`.execute(database);
+  await migrateDatabase(database);
+  return database;
+}
