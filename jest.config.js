@@ -46,8 +46,10 @@ module.exports = {
       testMatch: ['<rootDir>/**/*.test.tsx', '<rootDir>/src/platform/expo/*.test.ts'],
       resolver: 'react-native-worklets/jest/resolver.js',
       moduleNameMapper: {
-        // The CommonJS build of the package fails to load with Reanimated 4.
+        // Metro loads the source of these modules. Their CommonJS builds lose worklet directives.
         '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src',
+        '^react-native-gesture-handler/ReanimatedSwipeable$':
+          '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
       },
       setupFiles: ['react-native-gesture-handler/jestSetup'],
       setupFilesAfterEnv: ['<rootDir>/jest.setup.js'],

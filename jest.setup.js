@@ -20,3 +20,17 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: () => ({ ...viewportLayout, height: 50 }),
   };
 });
+
+// A bottom sheet neither opens nor closes until it has been measured.
+jest.mock('@gorhom/bottom-sheet/src/hooks/useAnimatedLayout', () => ({
+  useAnimatedLayout: () =>
+    require('react-native-reanimated').useSharedValue({
+      window: { width: 390, height: 844 },
+      rawContainerHeight: 844,
+      containerHeight: 844,
+      containerOffset: { top: 0, right: 0, bottom: 0, left: 0 },
+      handleHeight: 24,
+      footerHeight: 0,
+      contentHeight: 400,
+    }),
+}));

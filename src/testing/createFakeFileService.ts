@@ -1,5 +1,5 @@
 import type { ExportedFile, FileService, PageLayout, PickedFile } from '../platform/services';
-import { throwIfFailing, type FailureKind } from './injectedFailures';
+import { throwIfFailing, type FailureSet } from './injectedFailures';
 
 export interface RecordedFile extends ExportedFile {
   /** The text of the file. For a PDF, the HTML that was printed. */
@@ -15,7 +15,7 @@ interface PickedFileOptions {
 }
 
 /** An in-memory file service that records what the app writes and shares. */
-export function createFakeFileService(failures: ReadonlySet<FailureKind>) {
+export function createFakeFileService(failures: FailureSet) {
   const writtenFiles: RecordedFile[] = [];
   const sharedFiles: RecordedFile[] = [];
   const sharedTexts: string[] = [];

@@ -10,10 +10,11 @@ export const FAILURE_KINDS = [
   'widgetPublish',
 ] as const;
 export type FailureKind = (typeof FAILURE_KINDS)[number];
+export type FailureSet = Pick<ReadonlySet<FailureKind>, 'has'>;
 
 const WRITE_STATEMENT_PATTERN = /^\s*(insert|update|delete)\b/i;
 
-export function throwIfFailing(failures: ReadonlySet<FailureKind>, kind: FailureKind): void {
+export function throwIfFailing(failures: FailureSet, kind: FailureKind): void {
   if (failures.has(kind)) {
     throw new Error(`Injected failure: ${kind}`);
   }
@@ -22,7 +23,7 @@ export function throwIfFailing(failures: ReadonlySet<FailureKind>, kind: Failure
 /** Wraps `connection` so that INSERT, UPDATE and DELETE reject while `failures` has databaseWrite. */
 export function injectWriteFailure(
   connection: SqliteConnection,
-  failures: ReadonlySet<FailureKind>,
+  failures: FailureSet,
 ): SqliteConnection {
   return {
     async executeQuery(sql, parameters) {
