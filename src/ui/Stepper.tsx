@@ -1,0 +1,66 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import { View } from 'react-native';
+
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { createStylesHook } from './theme';
+
+interface StepperProps {
+  valueText: string;
+  decrementLabel: string;
+  incrementLabel: string;
+  /** Absent at the lower limit. */
+  onDecrement?(): void;
+  /** Absent at the upper limit. */
+  onIncrement?(): void;
+}
+
+export function Stepper(props: StepperProps) {
+  const { valueText, decrementLabel, incrementLabel, onDecrement, onIncrement } = props;
+  const styles = useStyles();
+  return (
+    <View style={styles.stepper}>
+      <View style={styles.background} />
+      <IconButton
+        icon={Minus}
+        label={decrementLabel}
+        color="text"
+        isPlain
+        isDisabled={!onDecrement}
+        onPress={() => onDecrement?.()}
+      />
+      <Text
+        aria-live="polite"
+        weight="medium"
+        isCentered
+        maxFontSizeMultiplier={1.6}
+        style={styles.value}
+      >
+        {valueText}
+      </Text>
+      <IconButton
+        icon={Plus}
+        label={incrementLabel}
+        color="text"
+        isPlain
+        isDisabled={!onIncrement}
+        onPress={() => onIncrement?.()}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  stepper: { flexDirection: 'row', alignItems: 'center' },
+  background: {
+    position: 'absolute',
+    top: 5,
+    bottom: 5,
+    left: 0,
+    right: 0,
+    borderRadius: 9,
+    backgroundColor: colors.fill,
+  },
+  value: { minWidth: 56 },
+}));
