@@ -1,0 +1,65 @@
+import { StyleSheet, View } from 'react-native';
+
+import type { TimelineSpan } from '../domain/timeline';
+import { mixColors } from '../theme/colorMath';
+import { useTheme, type Theme } from '../ui/theme';
+
+interface DayTimelineProps {
+  spans: readonly TimelineSpan[];
+  /** In points. */
+  height: number;
+  /** Without it the timeline is decorative. */
+  accessibilityLabel?: string;
+}
+
+export function getSpanColor(span: TimelineSpan, { colors, palette }: Theme): string {
+  switch (span.kind) {
+    case 'sleep':
+      return colors.sleep;
+    case 'commitment':
+      return colors.secondaryText;
+    case 'free':
+      return colors.freeBar;
+    case 'travel':
+      return mixColors(palette[span.paletteName].bar, colors.surface, 0.5);
+    case 'work':
+      return palette[span.paletteName].bar;
+  }
+}
+
+/** One day from left to right. */
+export function DayTimeline({ spans, height, accessibilityLabel }: DayTimelineProps) {
+  const theme = useTheme();
+  const borderRadius = Math.min(6, height / 2);
+  const accessibilityProps =
+    accessibilityLabel === undefined
+      ? undefined
+      : ({ accessible: true, role: 'img', 'aria-label': accessibilityLabel } as const);
+
+  return (
+    <View
+      {...accessibilityProps}
+      style={[styles.track, { height, borderRadius, backgroundColor: theme.colors.fill }]}
+    >
+      {spans.map((span, index) => (
+        <View
+          key={index}
+          style={[
+            styles.span,
+            {
+              left: `${span.startRatio * 100}%`,
+              width: `${(span.endRatio - span.startRatio) * 100}%`,
+              borderRadius: span.kind === 'free' ? borderRadius : 0,
+              backgroundColor: getSpanColor(span, theme),
+            },
+          ]}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { overflow: 'hidden' },
+  span: { position: 'absolute', top: 0, bottom: 0 },
+});

@@ -1,0 +1,83 @@
+import { StyleSheet, View } from 'react-native';
+
+import { getSegmentLabel, getSegmentPaletteName } from '../domain/segments';
+import { formatCompactTime } from '../domain/timeFormat';
+import type { SegmentDefinition, ShiftType } from '../domain/types';
+import { RADII } from '../theme/metrics';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { useTheme } from '../ui/theme';
+import { getShiftGlyph } from './ShiftIcon';
+
+interface ShiftBadgesProps {
+  shiftType: ShiftType;
+  hour24: boolean;
+  /** The width available to a badge, in points. */
+  width: number;
+}
+
+/** The average advance of a semibold 11-point letter, in points. */
+const CHARACTER_WIDTH = 6.6;
+const ICON_SIZE = 10;
+
+function BadgeLabel({
+  segment,
+  width,
+  color,
+}: {
+  segment: SegmentDefinition;
+  width: number;
+  color: string;
+}) {
+  const characters = [...getSegmentLabel(segment)];
+  const isAbbreviated = characters.length * CHARACTER_WIDTH > width;
+  const shownCount = isAbbreviated
+    ? Math.max(1, Math.floor((width - ICON_SIZE - 6) / CHARACTER_WIDTH) - 1)
+    : characters.length;
+  return (
+    <View style={styles.label}>
+      {isAbbreviated && <Icon glyph={getShiftGlyph(segment)} size={ICON_SIZE} tintColor={color} />}
+      <Text variant="grid" weight="bold" numberOfLines={1} style={[styles.labelText, { color }]}>
+        {characters.slice(0, shownCount).join('')}
+      </Text>
+    </View>
+  );
+}
+
+/** Fills a grid cell: label and start time for one segment, a start time each for a split shift. */
+export function ShiftBadges({ shiftType, hour24, width }: ShiftBadgesProps) {
+  const { palette } = useTheme();
+  const isSplit = shiftType.length > 1;
+  return (
+    <View style={styles.badges}>
+      {shiftType.map((segment, index) => {
+        const { text, tint } = palette[getSegmentPaletteName(segment)];
+        return (
+          <View
+            key={index}
+            style={[styles.badge, isSplit && styles.splitBadge, { backgroundColor: tint }]}
+          >
+            {!isSplit && <BadgeLabel segment={segment} width={width} color={text} />}
+            <Text
+              variant="grid"
+              weight={isSplit ? 'semibold' : 'medium'}
+              numberOfLines={1}
+              style={[styles.time, { color: text }]}
+            >
+              {formatCompactTime(segment.start, hour24)}
+            </Text>
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badges: { flexGrow: 1, gap: 1 },
+  badge: { flexGrow: 1, borderRadius: RADII.badge, alignItems: 'center', justifyContent: 'center' },
+  splitBadge: { borderRadius: 5 },
+  label: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 2 },
+  labelText: { flexShrink: 1 },
+  time: { lineHeight: 13 },
+});
