@@ -1,0 +1,5 @@
+import { NoProfilesScreen } from '../../components/NoProfilesScreen';
+
+export function AgendaScreen() {
+  return <NoProfilesScreen />;
+}

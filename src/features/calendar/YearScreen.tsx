@@ -1,0 +1,3 @@
+export function YearScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ExceptionEditorScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ExceptionsScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SwapScreen() {
+  return null;
+}
