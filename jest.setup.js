@@ -34,3 +34,6 @@ jest.mock('@gorhom/bottom-sheet/src/hooks/useAnimatedLayout', () => ({
       contentHeight: 400,
     }),
 }));
+
+// The test renderer has no native view tags, and a scrollable sheet warns when it gets none.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));

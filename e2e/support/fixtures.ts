@@ -4,8 +4,8 @@ import type { RecordedFile } from '../../src/testing/createFakeFileService';
 import { PreviewApp, type OpenAppOptions } from './PreviewApp';
 import { printPdf, type PrintedPdf } from './printPdf';
 
-/** The errors that a test causes on purpose, through `failures` and `newerDatabase`. */
-const INJECTED_ERROR_PATTERN = /Injected failure|\b9999\b/;
+/** Matches the errors that a test causes on purpose through the `failures` option. */
+const INJECTED_ERROR_PATTERN = /Injected failure/;
 
 interface Fixtures {
   app: PreviewApp;
