@@ -1,0 +1,125 @@
+import { formatDateRange, formatDayAndMonth, formatShortWeekday } from '../domain/dateFormat';
+import { getDurationMin, sumDurationsMin } from '../domain/intervals';
+import { formatCount, formatList } from '../domain/textFormat';
+import {
+  formatCompactTime,
+  formatDuration,
+  formatInstantTime,
+  formatInterval,
+} from '../domain/timeFormat';
+import { buildSpans, getDayRatio } from '../domain/timeline';
+import { MINUTES_PER_DAY } from '../domain/times';
+import { convertWallTimeToUtc } from '../domain/timeZones';
+import type { LocalTime } from '../domain/types';
+import { splitWindowsByDay, type WindowDay, type WindowPart } from '../domain/windowDays';
+import {
+  formatUnknownNotice,
+  formatZoneNotice,
+  NO_WINDOWS_MESSAGE,
+  type Availability,
+} from './availability';
+import type { PageGeometry } from './pageLayout';
+import { markup, type Markup } from './pdf/markup';
+import { PRINT_COLORS, renderPrintDocument } from './pdf/printDocument';
+
+const TICK_TIMES: LocalTime[] = ['06:00', '12:00', '18:00'];
+
+const STYLES = `
+header { padding-bottom: 12pt; }
+.names { font-size: 14pt; font-weight: 600; margin: 2pt 0; }
+.summary, .notice { display: inline-block; margin-top: 8pt; padding: 5pt 10pt; border-radius: 8pt; }
+.summary { color: ${PRINT_COLORS.freeText}; background: ${PRINT_COLORS.freeTint}; font-weight: 600; }
+.notice { color: ${PRINT_COLORS.noticeText}; background: ${PRINT_COLORS.noticeTint}; }
+.row { display: flex; padding: 4pt 0; border-bottom: 0.5pt solid ${PRINT_COLORS.rule}; line-height: 13pt; }
+.date { width: 78pt; }
+.weekday { display: inline-block; width: 27pt; }
+.date small { display: block; font-size: 8pt; }
+.bar, .axis { position: relative; flex: 1; height: 11pt; margin: 1pt 16pt 1pt 0; }
+.bar { border-radius: 3pt; background: ${PRINT_COLORS.fill}; }
+.bar.unknown { background: none; border: 0.5pt dashed ${PRINT_COLORS.rule}; }
+.bar div { position: absolute; top: 0; bottom: 0; }
+.tick { border-left: 0.75pt solid ${PRINT_COLORS.surface}; }
+.free { min-width: 1pt; border-radius: 3pt; background: ${PRINT_COLORS.freeBar}; }
+.axis span { position: absolute; width: 40pt; margin-left: -20pt; text-align: center; font-size: 8pt; }
+.windows { width: 210pt; }
+.windows p { display: flex; justify-content: space-between; }
+.duration { padding-left: 6pt; white-space: nowrap; }`;
+
+function formatPercent(ratio: number): string {
+  return `${(ratio * 100).toFixed(2)}%`;
+}
+
+function renderAxis(hour24: boolean): Markup {
+  const labels = TICK_TIMES.map((time, index) => {
+    const left = formatPercent((index + 1) / (TICK_TIMES.length + 1));
+    return markup`<span style="left:${left}">${formatCompactTime(time, hour24)}</span>`;
+  });
+  return markup`<div class="row secondary"><div class="date"></div><div class="axis">${labels}</div><div class="windows"></div></div>`;
+}
+
+function renderBar({ date, interval, parts }: WindowDay, timeZone: string): Markup {
+  const spans = buildSpans('free', parts, interval).map(({ startRatio, endRatio }) => {
+    const style = `left:${formatPercent(startRatio)};width:${formatPercent(endRatio - startRatio)}`;
+    return markup`<div class="free" style="${style}"></div>`;
+  });
+  const ticks = TICK_TIMES.map((time) => {
+    const ratio = getDayRatio(convertWallTimeToUtc(date, time, timeZone), interval);
+    return markup`<div class="tick" style="left:${formatPercent(ratio)}"></div>`;
+  });
+  return markup`<div class="bar">${ticks}${spans}</div>`;
+}
+
+/** A window is written out in full on its first day only. */
+function renderPart(part: WindowPart, { timeZone, hour24 }: Availability): Markup {
+  const { freeWindow } = part;
+  if (part.startUtc === freeWindow.startUtc) {
+    const times = formatInterval(freeWindow, timeZone, hour24);
+    const duration = formatDuration(freeWindow.durationMin);
+    return markup`<p><b>${times}</b><span class="duration secondary">${duration}</span></p>`;
+  }
+  const endTime = formatInstantTime(part.endUtc, timeZone, hour24);
+  const extent = part.endUtc === freeWindow.endUtc ? `until ${endTime}` : 'all day';
+  return markup`<p>Continues ${extent}</p>`;
+}
+
+function renderDay(day: WindowDay, availability: Availability): Markup {
+  const { date, interval, parts } = day;
+  const { lastKnownDate, timeZone } = availability;
+  const isUnknown = parts.length === 0 && lastKnownDate !== null && date > lastKnownDate;
+  const hasClockChange = getDurationMin(interval) !== MINUTES_PER_DAY;
+  const windowLines =
+    parts.length > 0
+      ? parts.map((part) => renderPart(part, availability))
+      : markup`<p class="secondary">${isUnknown ? 'Not known' : 'None'}</p>`;
+  return markup`<div class="unbroken"><div class="row">
+<div class="date"><span class="weekday secondary">${formatShortWeekday(date)}</span> <b>${formatDayAndMonth(date)}</b>${hasClockChange && markup`<small class="secondary">Clocks change</small>`}</div>
+${isUnknown ? markup`<div class="bar unknown"></div>` : renderBar(day, timeZone)}
+<div class="windows">${windowLines}</div>
+</div></div>`;
+}
+
+function formatSummary({ windows }: Availability): string {
+  if (windows.length === 0) return NO_WINDOWS_MESSAGE;
+  const totalDuration = formatDuration(sumDurationsMin(windows));
+  return `${formatCount(windows.length, 'window')} · ${totalDuration} in total`;
+}
+
+/** Returns the availability PDF as HTML for a portrait `pageLayout`. */
+export function buildAvailabilityHtml(
+  availability: Availability,
+  pageLayout: PageGeometry,
+): string {
+  const { names, windows, range, timeZone, hour24 } = availability;
+  const unknownNotice = formatUnknownNotice(availability);
+  const body = markup`<header>
+<h1>Free together <span>${formatDateRange(range)}</span></h1>
+<p class="names">${formatList(names)}</p>
+<p class="secondary">${formatZoneNotice(availability)}</p>
+<p class="summary">${formatSummary(availability)}</p>
+${unknownNotice !== null && markup`<p class="notice">${unknownNotice}</p>`}
+</header>
+${renderAxis(hour24)}
+${splitWindowsByDay(windows, range, timeZone).map((day) => renderDay(day, availability))}`;
+  const title = `Free together, ${formatDateRange(range)}`;
+  return renderPrintDocument({ title, styles: STYLES, body }, pageLayout);
+}
