@@ -1,3 +1,5 @@
+import { truncateMiddle } from '../domain/textFormat';
+
 export const BACKUP_FORMAT = 'shift-planner-backup';
 export const BACKUP_VERSION = 1;
 export const PROFILE_FILE_FORMAT = 'shift-planner-profile';
@@ -24,8 +26,14 @@ export interface FileError {
 
 export type FileResult<Data> = { ok: true; data: Data } | FileError;
 
-export function createFileError(errorCode: FileErrorCode, errorMessage: string): FileError {
-  return { ok: false, errorCode, errorMessage };
+/** Collapses whitespace, because `message` can quote a name or key with line breaks. */
+export function createFileError(errorCode: FileErrorCode, message: string): FileError {
+  return { ok: false, errorCode, errorMessage: message.replace(/\s+/g, ' ') };
+}
+
+/** Quotes a key from a file, which can be of any length. */
+export function formatFieldName(key: string): string {
+  return `"${truncateMiddle(key.slice(0, 200), 40)}"`;
 }
 
 /** Lets a caller refuse a file before reading it. Null when the size is allowed. */

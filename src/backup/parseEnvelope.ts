@@ -1,14 +1,15 @@
 import { type } from 'arktype';
 
-import { truncateMiddle } from '../domain/textFormat';
 import { TimestampType } from '../domain/validation/fieldTypes';
 import {
   BACKUP_FORMAT,
   createFileError,
   findFileSizeError,
+  formatFieldName,
   PROFILE_FILE_FORMAT,
   type FileResult,
 } from './fileFormat';
+import { parseJson } from './parseJson';
 
 type FileFormat = typeof BACKUP_FORMAT | typeof PROFILE_FILE_FORMAT;
 
@@ -29,21 +30,6 @@ const DESTINATION_MESSAGES: Record<FileFormat, string> = {
   [BACKUP_FORMAT]: 'This is a full backup. Open it in Settings with Restore a backup.',
   [PROFILE_FILE_FORMAT]: 'This is one shared profile. Open it in Profiles with Import a profile.',
 };
-
-function parseJson(bytes: Uint8Array): FileResult<unknown> {
-  if (bytes.length === 0) return createFileError('notJson', 'The file is empty.');
-  let text: string;
-  try {
-    text = new TextDecoder('utf-8', { fatal: true }).decode(bytes);
-  } catch {
-    return createFileError('notJson', 'The file is not UTF-8 text.');
-  }
-  try {
-    return { ok: true, data: JSON.parse(text) };
-  } catch {
-    return createFileError('notJson', 'The file is not JSON, or it is damaged or cut short.');
-  }
-}
 
 /** Checks the size, encoding, format, version and top-level keys, and returns the top level. */
 export function parseEnvelope(
@@ -70,12 +56,12 @@ export function parseEnvelope(
 
   const keys = ['format', 'version', 'exportedAt', ...contentKeys];
   const missingKey = keys.find((key) => !(key in file));
-  if (missingKey !== undefined)
+  if (missingKey !== undefined) {
     return createFileError('invalidData', `"${missingKey}" is missing.`);
+  }
   const unknownKey = Object.keys(file).find((key) => !keys.includes(key));
   if (unknownKey !== undefined) {
-    const name = truncateMiddle(unknownKey.slice(0, 200), 40);
-    return createFileError('invalidData', `"${name}" is not a known field.`);
+    return createFileError('invalidData', `${formatFieldName(unknownKey)} is not a known field.`);
   }
   if (!TimestampType.allows(file.exportedAt)) {
     return createFileError('invalidData', '"exportedAt" is not a date and time.');

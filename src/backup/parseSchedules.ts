@@ -1,6 +1,5 @@
 import { assembleSchedules, type ScheduleRecords } from '../domain/records';
 import { getEffectivePeriodKey } from '../domain/rotations';
-import { truncateMiddle } from '../domain/textFormat';
 import type { Schedule } from '../domain/types';
 import { commitmentValidator } from '../domain/validation/commitmentValidator';
 import type { Validator } from '../domain/validation/createValidator';
@@ -8,7 +7,7 @@ import { noteValidator } from '../domain/validation/noteValidator';
 import { profileValidator } from '../domain/validation/profileValidator';
 import { findCycleError, rotationRecordValidator } from '../domain/validation/rotationValidator';
 import { segmentValidator } from '../domain/validation/segmentValidator';
-import { createFileError, type FileResult } from './fileFormat';
+import { createFileError, formatFieldName, type FileResult } from './fileFormat';
 
 type RecordLists = Record<keyof ScheduleRecords, unknown>;
 
@@ -20,8 +19,7 @@ export function parseRecord<Entity>(
 ): FileResult<Entity> {
   const result = validator.parse(input);
   if (result.ok) return { ok: true, data: result.value };
-  const field = truncateMiddle(result.field.slice(0, 200), 40);
-  const location = field === '' ? subject : `${subject}, "${field}"`;
+  const location = result.field === '' ? subject : `${subject}, ${formatFieldName(result.field)}`;
   return createFileError('invalidData', `${location}: ${result.message}.`);
 }
 
@@ -29,7 +27,7 @@ function parseRecordList<Entity extends { id: string }>(
   inputs: unknown,
   validator: Validator<Entity>,
   entityName: string,
-  hasParent: (entity: Entity) => boolean,
+  findParentError: (entity: Entity) => string | null,
 ): FileResult<Entity[]> {
   if (!Array.isArray(inputs)) {
     return createFileError('invalidData', `The ${entityName.toLowerCase()}s are not a list.`);
@@ -42,41 +40,41 @@ function parseRecordList<Entity extends { id: string }>(
     if (entitiesById.has(result.data.id)) {
       return createFileError('invalidData', `${subject} has the same id as an earlier one.`);
     }
-    if (!hasParent(result.data)) {
-      return createFileError('invalidData', `${subject} belongs to something not in the file.`);
-    }
+    const parentError = findParentError(result.data);
+    if (parentError !== null) return createFileError('invalidData', `${subject} ${parentError}.`);
     entitiesById.set(result.data.id, result.data);
   }
   return { ok: true, data: [...entitiesById.values()] };
 }
 
 function parseRecords(lists: RecordLists): FileResult<ScheduleRecords> {
-  const profiles = parseRecordList(lists.profiles, profileValidator, 'Profile', () => true);
+  const profiles = parseRecordList(lists.profiles, profileValidator, 'Profile', () => null);
   if (!profiles.ok) return profiles;
   const profileIds = new Set(profiles.data.map(({ id }) => id));
-  const hasProfile = ({ profileId }: { profileId: string }) => profileIds.has(profileId);
+  const findProfileError = ({ profileId }: { profileId: string }) =>
+    profileIds.has(profileId) ? null : 'belongs to a profile that is not in the file';
 
   const rotations = parseRecordList(
     lists.rotations,
     rotationRecordValidator,
     'Rotation',
-    hasProfile,
+    findProfileError,
   );
   if (!rotations.ok) return rotations;
   const rotationIds = new Set(rotations.data.map(({ id }) => id));
 
   const segments = parseRecordList(lists.segments, segmentValidator, 'Shift', ({ rotationId }) =>
-    rotationIds.has(rotationId),
+    rotationIds.has(rotationId) ? null : 'belongs to a rotation that is not in the file',
   );
   if (!segments.ok) return segments;
   const commitments = parseRecordList(
     lists.commitments,
     commitmentValidator,
     'Commitment',
-    hasProfile,
+    findProfileError,
   );
   if (!commitments.ok) return commitments;
-  const notes = parseRecordList(lists.notes, noteValidator, 'Note', hasProfile);
+  const notes = parseRecordList(lists.notes, noteValidator, 'Note', findProfileError);
   if (!notes.ok) return notes;
 
   return {

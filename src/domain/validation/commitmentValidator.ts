@@ -10,10 +10,12 @@ import { MINUTES_PER_DAY, splitDateTime } from '../times';
 import type { Commitment } from '../types';
 import { createValidator, type FieldErrors } from './createValidator';
 import {
+  BOOLEAN_MESSAGE,
   createRequiredTextType,
   DATE_MESSAGE,
   DateTimeType,
   DateType,
+  ID_MESSAGE,
   IdType,
   removeUnstorableCharacters,
 } from './fieldTypes';
@@ -66,12 +68,15 @@ export const commitmentValidator = createValidator<typeof CommitmentInput.infer,
     note: normalizeOptionalNote(input.note),
   }),
   messages: {
+    id: ID_MESSAGE,
+    profileId: ID_MESSAGE,
     title: `Enter a title of 1 to ${MAX_TITLE_LENGTH} characters`,
     start: DATE_TIME_MESSAGE,
     end: DATE_TIME_MESSAGE,
     repeatWeekdays: 'Weekdays are 0 (Sunday) to 6 (Saturday), each at most once',
     untilDate: DATE_MESSAGE,
     note: NOTE_LENGTH_MESSAGE,
+    isPrivate: BOOLEAN_MESSAGE,
   },
   findRuleErrors,
 });

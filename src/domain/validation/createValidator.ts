@@ -19,8 +19,8 @@ interface ValidatorOptions<Input, Entity> {
   schema: (input: unknown) => Input | ArkErrors;
   /** Fills in absent optional fields. */
   normalize(input: Input): Entity;
-  /** Replaces the schema's own message for these fields. */
-  messages: FieldErrors<Entity>;
+  /** The schema's own messages are for programmers, so every field has one for the user. */
+  messages: Record<keyof Entity, string>;
   /** Checks the rules that involve more than one field. */
   findRuleErrors?(entity: Entity): FieldErrors<Entity>;
 }
@@ -35,13 +35,13 @@ export function createValidator<Input, Entity>({
   messages,
   findRuleErrors = () => ({}),
 }: ValidatorOptions<Input, Entity>): Validator<Entity> {
-  const messagesByField = new Map(Object.entries<string | undefined>(messages));
+  const messagesByField = new Map(Object.entries<string>(messages));
 
   function describeIssues({ issues }: ArkErrors): [field: string, message: string][] {
     return issues.map((issue) => {
       const field = String(issue.path[0] ?? '');
       if (issue.code === 'required') return [field, 'It is missing'];
-      return [field, messagesByField.get(field) ?? `It ${issue.message}`];
+      return [field, messagesByField.get(field) ?? 'It is not a known field'];
     });
   }
 
@@ -52,6 +52,9 @@ export function createValidator<Input, Entity>({
       return { ...findRuleErrors(entity), ...Object.fromEntries(schemaErrors) };
     },
     parse(input) {
+      if (typeof input !== 'object' || input === null || Array.isArray(input)) {
+        return { ok: false, field: '', message: 'It must be a set of fields in curly brackets' };
+      }
       const result = schema(input);
       if (result instanceof type.errors) {
         const [field, message] = describeIssues(result)[0] ?? ['', result.summary];

@@ -5,6 +5,8 @@ import { MAX_DATE, MIN_DATE } from '../limits';
 import { isLocalTime } from '../times';
 import type { LocalDate, LocalDateTime } from '../types';
 
+export const ID_MESSAGE = 'An id has 1 to 100 letters, digits or dashes';
+export const BOOLEAN_MESSAGE = 'It must be true or false';
 export const DATE_MESSAGE = 'Pick a real date from 1980 to 2100';
 export const TIME_MESSAGE = 'Pick a time from 00:00 to 23:59';
 

@@ -4,9 +4,11 @@ import { MAX_NOTE_LENGTH } from '../limits';
 import type { DayNote } from '../types';
 import { createValidator } from './createValidator';
 import {
+  BOOLEAN_MESSAGE,
   createTextType,
   DATE_MESSAGE,
   DateType,
+  ID_MESSAGE,
   IdType,
   removeUnstorableCharacters,
 } from './fieldTypes';
@@ -38,5 +40,11 @@ export const noteValidator = createValidator<typeof NoteInput.infer, DayNote>({
     text: removeUnstorableCharacters(input.text),
     isPrivate: input.isPrivate ?? true,
   }),
-  messages: { date: DATE_MESSAGE, text: NOTE_LENGTH_MESSAGE },
+  messages: {
+    id: ID_MESSAGE,
+    profileId: ID_MESSAGE,
+    date: DATE_MESSAGE,
+    text: NOTE_LENGTH_MESSAGE,
+    isPrivate: BOOLEAN_MESSAGE,
+  },
 });

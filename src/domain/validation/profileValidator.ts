@@ -5,7 +5,9 @@ import { resolveTimeZoneName } from '../timeZoneNames';
 import type { Profile } from '../types';
 import { createValidator } from './createValidator';
 import {
+  BOOLEAN_MESSAGE,
   createRequiredTextType,
+  ID_MESSAGE,
   IdType,
   removeUnstorableCharacters,
   TIME_MESSAGE,
@@ -43,13 +45,16 @@ export const profileValidator = createValidator<typeof ProfileInput.infer, Profi
     recoverySleepMin: input.recoverySleepMin ?? null,
   }),
   messages: {
+    id: ID_MESSAGE,
     name: `Enter a name of 1 to ${MAX_NAME_LENGTH} characters`,
     color: 'Pick a colour such as #4F5BD5',
     timeZone: 'Pick a time zone that this phone knows',
+    sortOrder: 'It must be a whole number',
     sleepStart: TIME_MESSAGE,
     sleepEnd: TIME_MESSAGE,
     travelBeforeMin: TRAVEL_MESSAGE,
     travelAfterMin: TRAVEL_MESSAGE,
+    isPrivate: BOOLEAN_MESSAGE,
     recoverySleepMin: `Sleep after a night shift can last 0 to ${MAX_RECOVERY_SLEEP_MIN / 60} hours`,
     createdAt: TIMESTAMP_MESSAGE,
     updatedAt: TIMESTAMP_MESSAGE,

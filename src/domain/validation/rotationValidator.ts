@@ -5,7 +5,7 @@ import { MAX_CYCLE_LENGTH } from '../limits';
 import { extractRotationRecord, type RotationRecord } from '../records';
 import type { Rotation } from '../types';
 import { createValidator, type FieldErrors } from './createValidator';
-import { DATE_MESSAGE, DateType, IdType } from './fieldTypes';
+import { BOOLEAN_MESSAGE, DATE_MESSAGE, DateType, ID_MESSAGE, IdType } from './fieldTypes';
 import { normalizeOptionalNote, NOTE_LENGTH_MESSAGE, OptionalNoteType } from './noteValidator';
 import { findShiftTypeError } from './segmentValidator';
 
@@ -42,11 +42,14 @@ export const rotationRecordValidator = createValidator<typeof RotationInput.infe
     note: normalizeOptionalNote(input.note),
   }),
   messages: {
+    id: ID_MESSAGE,
+    profileId: ID_MESSAGE,
     anchorDate: DATE_MESSAGE,
     cycleLength: `A rotation can be 1 to ${MAX_CYCLE_LENGTH} days long`,
     effectiveFrom: DATE_MESSAGE,
     effectiveUntil: DATE_MESSAGE,
     note: NOTE_LENGTH_MESSAGE,
+    isBase: BOOLEAN_MESSAGE,
   },
   findRuleErrors: findPeriodErrors,
 });

@@ -6,7 +6,9 @@ import { getMinuteOfDay } from '../times';
 import { PALETTE_NAMES, type SegmentDefinition, type ShiftSegment, type ShiftType } from '../types';
 import { createValidator, type FieldErrors } from './createValidator';
 import {
+  BOOLEAN_MESSAGE,
   createTextType,
+  ID_MESSAGE,
   IdType,
   removeUnstorableCharacters,
   TIME_MESSAGE,
@@ -33,9 +35,14 @@ export const segmentValidator = createValidator<typeof SegmentInput.infer, Shift
     color: input.color ?? null,
   }),
   messages: {
+    id: ID_MESSAGE,
+    rotationId: ID_MESSAGE,
+    cycleDay: 'It must be a whole number from 0',
     start: TIME_MESSAGE,
     end: TIME_MESSAGE,
+    overnight: BOOLEAN_MESSAGE,
     label: `A shift name can have up to ${MAX_LABEL_LENGTH} characters`,
+    color: `The colour must be one of ${PALETTE_NAMES.join(', ')}`,
   },
   findRuleErrors: ({ start, end, overnight }) =>
     !overnight && end <= start ? { end: 'A shift must end after it starts, or the next day' } : {},
