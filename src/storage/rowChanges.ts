@@ -57,6 +57,9 @@ export function diffRows<Row extends { id: string }>(
 ): RowChanges<Row> {
   const previousRowsById = new Map(previousRows.map((row) => [row.id, row]));
   const nextIds = new Set(nextRows.map(({ id }) => id));
+  if (nextIds.size < nextRows.length) {
+    throw new RangeError(`nextRows has ${nextRows.length} rows but ${nextIds.size} distinct ids`);
+  }
   return {
     deletedIds: [...previousRowsById.keys()].filter((id) => !nextIds.has(id)),
     updatedRows: nextRows.filter(

@@ -18,7 +18,16 @@ function parseOrThrow<Entity extends { id: string }>(
   throw new RangeError(`Invalid ${result.field} in record ${entity.id}: ${result.message}`);
 }
 
+/** A record in the list of one parent with the id of another would load under the other. */
+function assertParentId(recordId: string, actualId: string, expectedId: string): void {
+  if (actualId === expectedId) return;
+  throw new RangeError(
+    `Record ${recordId} must have parent id ${expectedId}, received ${actualId}`,
+  );
+}
+
 function parseRotation(rotation: Rotation): Rotation {
+  for (const { id, rotationId } of rotation.segments) assertParentId(id, rotationId, rotation.id);
   const parsed = {
     ...parseOrThrow(extractRotationRecord(rotation), rotationRecordValidator),
     segments: rotation.segments
@@ -31,20 +40,25 @@ function parseRotation(rotation: Rotation): Rotation {
 }
 
 /** Parses the changed items, and orders the list as a load would: stored items first, then new. */
-function prepareItems<Item extends { id: string }>(
+function prepareItems<Item extends { id: string; profileId: string }>(
+  profileId: string,
   previousItems: Item[],
   nextItems: Item[],
   parseItem: (item: Item) => Item,
 ): Item[] {
   if (nextItems === previousItems) return previousItems;
+  const prepareItem = (item: Item) => {
+    assertParentId(item.id, item.profileId, profileId);
+    return parseItem(item);
+  };
   const remainingById = new Map(nextItems.map((item) => [item.id, item]));
   const items: Item[] = [];
   for (const previousItem of previousItems) {
     const item = remainingById.get(previousItem.id);
-    if (item) items.push(item === previousItem ? item : parseItem(item));
+    if (item) items.push(item === previousItem ? item : prepareItem(item));
     remainingById.delete(previousItem.id);
   }
-  return [...items, ...[...remainingById.values()].map(parseItem)];
+  return [...items, ...[...remainingById.values()].map(prepareItem)];
 }
 
 /**
@@ -53,20 +67,21 @@ function prepareItems<Item extends { id: string }>(
  */
 export function prepareSchedule(previous: Schedule | undefined, next: Schedule): Schedule {
   if (next === previous) return next;
-  const rotations = prepareItems(previous?.rotations ?? [], next.rotations, parseRotation);
+  const { id } = next.profile;
+  const rotations = prepareItems(id, previous?.rotations ?? [], next.rotations, parseRotation);
   const hasDuplicatePeriod =
     rotations !== previous?.rotations &&
     new Set(rotations.map(getEffectivePeriodKey)).size < rotations.length;
   if (hasDuplicatePeriod) {
-    throw new RangeError(`Profile ${next.profile.id} has two rotations with one effective period`);
+    throw new RangeError(`Profile ${id} has two rotations with one effective period`);
   }
   return {
     profile: parseOrThrow(next.profile, profileValidator),
     rotations,
-    commitments: prepareItems(previous?.commitments ?? [], next.commitments, (commitment) =>
+    commitments: prepareItems(id, previous?.commitments ?? [], next.commitments, (commitment) =>
       parseOrThrow(commitment, commitmentValidator),
     ),
-    notes: prepareItems(previous?.notes ?? [], next.notes, (note) =>
+    notes: prepareItems(id, previous?.notes ?? [], next.notes, (note) =>
       parseOrThrow(note, noteValidator),
     ),
   };
