@@ -130,15 +130,20 @@ export function assignShift(
   const isUnderlyingDayKnown =
     hasRepeatingShifts(others) ||
     (underlyingDay.rotation !== null && isTemporaryException(underlyingDay.rotation));
+  const existingSegments = existing ? getRotationDay([existing], date).segments : [];
 
-  if (existing && isSameShiftType(getRotationDay([existing], date).segments, shiftType)) {
-    return schedule;
-  }
+  if (existing && isSameShiftType(existingSegments, shiftType)) return schedule;
   if (isUnderlyingDayKnown && isSameShiftType(underlyingDay.segments, shiftType)) {
     return existing ? { ...schedule, rotations: others } : schedule;
   }
   const template = existing ?? createDaysOffException(schedule.profile.id, range, generateId);
-  const exception = replaceCycleDays({ ...template, anchorDate: date }, [shiftType], generateId);
+  // A trimmed exception can have a longer cycle, of which only this date's segments keep their ids.
+  const segments = existingSegments.map((segment) => ({ ...segment, cycleDay: 0 }));
+  const exception = replaceCycleDays(
+    { ...template, anchorDate: date, segments },
+    [shiftType],
+    generateId,
+  );
   return { ...schedule, rotations: upsertById(schedule.rotations, exception) };
 }
 

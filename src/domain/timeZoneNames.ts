@@ -36,8 +36,10 @@ export function getCurrentTimeZoneName(timeZone: string): string {
   return RENAMED_TIME_ZONES.find(([, oldName]) => oldName === timeZone)?.[0] ?? timeZone;
 }
 
-/** Returns "New York" for "America/New_York". */
+/** Returns "New York" for "America/New_York", and "UTC+3" for "Etc/GMT-3", whose sign is inverted. */
 export function getTimeZoneCity(timeZone: string): string {
+  const [, sign, hours] = /^Etc\/GMT([+-])(\d+)$/.exec(timeZone) ?? [];
+  if (hours) return `UTC${sign === '-' ? '+' : '−'}${hours}`;
   const currentName = getCurrentTimeZoneName(timeZone);
   return currentName.slice(currentName.lastIndexOf('/') + 1).replaceAll('_', ' ');
 }
@@ -45,5 +47,5 @@ export function getTimeZoneCity(timeZone: string): string {
 /** Returns "New York time" for "America/New_York". */
 export function formatTimeZoneLabel(timeZone: string): string {
   const city = getTimeZoneCity(timeZone);
-  return city === 'UTC' ? city : `${city} time`;
+  return city.startsWith('UTC') ? city : `${city} time`;
 }
