@@ -31,6 +31,8 @@ const sharedConfig = {
 module.exports = {
   // The first test of a screen file also loads React Native and the app.
   testTimeout: 30_000,
+  // Each screen file leaves a copy of React Native in its worker's heap.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       ...sharedConfig,

@@ -1,5 +1,8 @@
 require('react-native-reanimated').setUpTests();
 
+// A screen test waits for real SQLite and for the whole app to render.
+require('@testing-library/react-native').configure({ asyncUtilTimeout: 5000 });
+
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
