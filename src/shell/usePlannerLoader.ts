@@ -3,6 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import type { Services } from '../platform/services';
 import { NewerDatabaseError } from '../storage/migrations';
 import { openPlanner, type Planner } from '../store/openPlanner';
+import { startWidgetSync } from '../widget/startWidgetSync';
 import { startClockSync } from './startClockSync';
 
 type LoadState =
@@ -33,7 +34,12 @@ export function usePlannerLoader(services: Services) {
   useEffect(() => {
     if (state.status !== 'loading') services.hideSplashScreen();
     if (state.status !== 'ready') return undefined;
-    return startClockSync(state.planner);
+    const stopClockSync = startClockSync(state.planner);
+    const stopWidgetSync = startWidgetSync(state.planner);
+    return () => {
+      stopClockSync();
+      stopWidgetSync();
+    };
   }, [services, state]);
 
   async function retryLoad(): Promise<void> {
