@@ -1,3 +1,85 @@
-export function DayDetailScreen() {
-  return null;
+import { useMemo } from 'react';
+
+import { ProfileAvatar } from '../../components/ProfileAvatar';
+import { formatLongDate } from '../../domain/dateFormat';
+import { getYear } from '../../domain/dates';
+import { getDurationMin } from '../../domain/intervals';
+import { capitalizeText } from '../../domain/textFormat';
+import { formatDuration } from '../../domain/timeFormat';
+import { MINUTES_PER_DAY } from '../../domain/times';
+import { getTimeZoneCity } from '../../domain/timeZoneNames';
+import { getDayInterval } from '../../domain/timeZones';
+import type { LocalDate, Profile } from '../../domain/types';
+import type { StackScreenProps } from '../../navigation/routes';
+import { useSchedules, useToday } from '../../store/plannerContext';
+import { Row } from '../../ui/Row';
+import { Sheet } from '../../ui/Sheet';
+import { AddEntryButtons } from './AddEntryButtons';
+import { buildProfileDay, type ProfileDay } from './buildProfileDay';
+import { ChangeDaySection } from './ChangeDaySection';
+import { ProfileDayCard } from './ProfileDayCard';
+
+/** "day 3 of 8 · London". */
+function describeDay({ timeZone }: Profile, date: LocalDate, day: ProfileDay): string {
+  const { cyclePosition: position, isChanged } = day;
+  const lengthMin = getDurationMin(getDayInterval(date, timeZone));
+  return [
+    isChanged && 'changed day',
+    position && `day ${position.dayNumber} of ${position.cycleLength}`,
+    getTimeZoneCity(timeZone),
+    lengthMin !== MINUTES_PER_DAY && `clocks change, ${formatDuration(lengthMin)} day`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+export function DayDetailScreen({ navigation, route }: StackScreenProps<'DayDetail'>) {
+  const { profileId, date } = route.params;
+  const schedules = useSchedules();
+  const isThisYear = getYear(useToday()) === getYear(date);
+  const groups = useMemo(
+    () =>
+      schedules
+        .filter(({ profile }) => profileId === null || profile.id === profileId)
+        .map((schedule) => ({
+          schedule,
+          profile: schedule.profile,
+          day: buildProfileDay(schedule, date),
+        })),
+    [schedules, profileId, date],
+  );
+  const single = groups.length === 1 ? groups[0] : undefined;
+
+  return (
+    <Sheet
+      title={isThisYear ? formatLongDate(date) : `${formatLongDate(date)} ${getYear(date)}`}
+      subtitle={
+        single
+          ? `${single.profile.name} · ${describeDay(single.profile, date, single.day)}`
+          : 'Tap a name to change their day'
+      }
+      onClose={navigation.goBack}
+    >
+      {groups.map(({ profile, day }) => (
+        <ProfileDayCard
+          key={profile.id}
+          profile={profile}
+          date={date}
+          day={day}
+          header={
+            !single && (
+              <Row
+                leading={<ProfileAvatar profile={profile} />}
+                title={profile.name}
+                subtitle={capitalizeText(describeDay(profile, date, day))}
+                onPress={() => navigation.setParams({ profileId: profile.id })}
+              />
+            )
+          }
+        />
+      ))}
+      {single && <ChangeDaySection schedule={single.schedule} date={date} day={single.day} />}
+      <AddEntryButtons profiles={groups.map(({ profile }) => profile)} date={date} />
+    </Sheet>
+  );
 }
