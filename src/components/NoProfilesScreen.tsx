@@ -11,6 +11,7 @@ import { Icon } from '../ui/Icon';
 import { Screen } from '../ui/Screen';
 import { Text } from '../ui/Text';
 import { createStylesHook, useTheme } from '../ui/theme';
+import { useBackupRestore } from './backup/useBackupRestore';
 
 const ILLUSTRATION_WEEKS = ['DDNN---', '-DDNN--', '--DDNN-'];
 
@@ -45,6 +46,7 @@ function RotationIllustration() {
 /** Stands in for a tab until one profile exists. `children` adds an action. */
 export function NoProfilesScreen({ children }: { children?: ReactNode }) {
   const navigation = useStackNavigation();
+  const { startRestore, isPicking, restoreSheet } = useBackupRestore();
   const styles = useStyles();
   return (
     <Screen isInTabs>
@@ -57,7 +59,14 @@ export function NoProfilesScreen({ children }: { children?: ReactNode }) {
           Add your rotation once. See every shift ahead, and when you are all free.
         </Text>
         <Button label="Create profile" onPress={() => navigation.navigate('ProfileEditor')} />
+        <Button
+          variant="plain"
+          label="Restore a backup"
+          isBusy={isPicking}
+          onPress={startRestore}
+        />
         {children}
+        {restoreSheet}
       </View>
       <View style={styles.footer}>
         <Icon glyph={ShieldCheck} size={16} />

@@ -1,5 +1,15 @@
-import { NoProfilesScreen } from '../../components/NoProfilesScreen';
+import { Screen } from '../../ui/Screen';
+import { TabHeader } from '../../ui/TabHeader';
+import { AboutSection } from './AboutSection';
+import { DisplaySection } from './DisplaySection';
+import { FilesSection } from './FilesSection';
 
 export function SettingsScreen() {
-  return <NoProfilesScreen />;
+  return (
+    <Screen isInTabs header={<TabHeader title="Settings" />}>
+      <DisplaySection />
+      <FilesSection />
+      <AboutSection />
+    </Screen>
+  );
 }
