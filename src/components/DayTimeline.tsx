@@ -8,11 +8,19 @@ interface DayTimelineProps {
   spans: readonly TimelineSpan[];
   /** In points. */
   height: number;
+  /** Replaces each shift's own colour, where colour means the person. */
+  shiftColor?: string;
   /** Without it the timeline is decorative. */
   accessibilityLabel?: string;
 }
 
-export function getSpanColor(span: TimelineSpan, { colors, palette }: Theme): string {
+const DIMMED_OPACITY = 0.35;
+
+export function getSpanColor(
+  span: TimelineSpan,
+  { colors, palette }: Theme,
+  shiftColor?: string,
+): string {
   switch (span.kind) {
     case 'sleep':
       return colors.sleep;
@@ -21,14 +29,14 @@ export function getSpanColor(span: TimelineSpan, { colors, palette }: Theme): st
     case 'free':
       return colors.freeBar;
     case 'travel':
-      return mixColors(palette[span.paletteName].bar, colors.surface, 0.5);
+      return mixColors(shiftColor ?? palette[span.paletteName].bar, colors.surface, 0.5);
     case 'work':
-      return palette[span.paletteName].bar;
+      return shiftColor ?? palette[span.paletteName].bar;
   }
 }
 
 /** One day from left to right. */
-export function DayTimeline({ spans, height, accessibilityLabel }: DayTimelineProps) {
+export function DayTimeline({ spans, height, shiftColor, accessibilityLabel }: DayTimelineProps) {
   const theme = useTheme();
   const borderRadius = Math.min(6, height / 2);
   const accessibilityProps =
@@ -50,7 +58,8 @@ export function DayTimeline({ spans, height, accessibilityLabel }: DayTimelinePr
               left: `${span.startRatio * 100}%`,
               width: `${(span.endRatio - span.startRatio) * 100}%`,
               borderRadius: span.kind === 'free' ? borderRadius : 0,
-              backgroundColor: getSpanColor(span, theme),
+              backgroundColor: getSpanColor(span, theme, shiftColor),
+              opacity: span.isDimmed ? DIMMED_OPACITY : 1,
             },
           ]}
         />

@@ -4,7 +4,7 @@ import { getSegmentPaletteName } from './segments';
 import type { Interval, PaletteName } from './types';
 
 /** A part of a day. The ratios run from 0 at its first instant to 1 at its end. */
-export type TimelineSpan = { startRatio: number; endRatio: number } & (
+export type TimelineSpan = { startRatio: number; endRatio: number; isDimmed?: boolean } & (
   { kind: 'sleep' | 'commitment' | 'free' } | { kind: 'travel' | 'work'; paletteName: PaletteName }
 );
 
