@@ -18,9 +18,9 @@ function isSupportedDateTime(text: string): text is LocalDateTime {
   return text[10] === 'T' && isSupportedDate(text.slice(0, 10)) && isLocalTime(text.slice(11));
 }
 
-const UNSTORABLE_CHARACTERS = /[\0\p{Surrogate}]/gu;
+const UNSTORABLE_CHARACTERS = /[\0\uFEFF\p{Surrogate}]/gu;
 
-/** Removes NUL and unpaired surrogates, which SQLite would truncate at or replace. */
+/** Removes NUL, byte order marks and unpaired surrogates, which SQLite drivers drop or replace. */
 export function removeUnstorableCharacters(text: string): string {
   return text.replace(UNSTORABLE_CHARACTERS, '');
 }

@@ -58,7 +58,7 @@ export const rotationRecordValidator = createValidator<typeof RotationInput.infe
 export function findCycleError({ cycleLength, segments }: Rotation): string | null {
   for (const [cycleDay, daySegments] of groupByKey(segments, (segment) => segment.cycleDay)) {
     if (cycleDay >= cycleLength) {
-      return `A shift is on day ${cycleDay + 1} of a ${cycleLength}-day rotation`;
+      return `A shift is on day ${cycleDay + 1}, but the rotation ends on day ${cycleLength}`;
     }
     const message = findShiftTypeError(daySegments);
     if (message !== null) return `${message} (day ${cycleDay + 1})`;
