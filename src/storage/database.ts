@@ -7,8 +7,7 @@ import type { Tables } from './schema';
 
 export type PlannerDatabase = Kysely<Tables>;
 
-/** Enables foreign keys and migrates the schema. The caller closes `connection`. */
-export async function openDatabase(connection: SqliteConnection): Promise<PlannerDatabase> {
+export function createDatabase(connection: SqliteConnection): PlannerDatabase {
   const dialect = new GenericSqliteDialect(() => ({
     db: connection,
     close: () => connection.close(),
@@ -16,7 +15,12 @@ export async function openDatabase(connection: SqliteConnection): Promise<Planne
       rows: await connection.executeQuery(statement, parameters as readonly SqlValue[]),
     }),
   }));
-  const database = new Kysely<Tables>({ dialect });
+  return new Kysely<Tables>({ dialect });
+}
+
+/** Enables foreign keys and migrates the schema. The caller closes `connection`. */
+export async function openDatabase(connection: SqliteConnection): Promise<PlannerDatabase> {
+  const database = createDatabase(connection);
   await sql`PRAGMA foreign_keys = ON`.execute(database);
   await migrateDatabase(database);
   return database;

@@ -25,10 +25,9 @@ export function createCommands(
   { applyEdit, replaceData }: DataWriter,
   { getCurrentTime, generateId }: Pick<Services, 'getCurrentTime' | 'generateId'>,
 ) {
-  /** Advances `updatedAt` even when the clock has not moved or was set back. */
-  function advanceUpdatedAt(profile: Profile): Profile {
-    const updatedAtUtc = Math.max(getCurrentTime(), Date.parse(profile.updatedAt) + 1);
-    return { ...profile, updatedAt: new Date(updatedAtUtc).toISOString() };
+  /** Later than `timestamp` even when the clock has not moved or was set back. */
+  function getNextTimestamp(timestamp: string): string {
+    return new Date(Math.max(getCurrentTime(), Date.parse(timestamp) + 1)).toISOString();
   }
 
   function editSchedule(data: PlannerData, profileId: string, edit: ScheduleEdit): PlannerData {
@@ -36,7 +35,10 @@ export function createCommands(
     if (!previous) throw new RangeError(`No profile has profileId ${profileId}`);
     const edited = edit(previous);
     if (edited === previous) return data;
-    const next = { ...edited, profile: advanceUpdatedAt(edited.profile) };
+    // An edit that restores an older copy must not move the profile or set `updatedAt` back.
+    const { sortOrder, updatedAt } = previous.profile;
+    const profile = { ...edited.profile, sortOrder, updatedAt: getNextTimestamp(updatedAt) };
+    const next = { ...edited, profile };
     const schedules = data.schedules.map((schedule) => (schedule === previous ? next : schedule));
     return { ...data, schedules };
   }

@@ -3,7 +3,7 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { PlannerData } from '../domain/types';
 import type { PlannerDatabase } from '../storage/database';
 import { replacePlannerData, writeChanges } from '../storage/writePlannerData';
-import { prepareSchedule } from './prepareSchedule';
+import { prepareSchedules } from './prepareSchedule';
 
 /** The only write path. Writes run in call order and publish to the store after their commit. */
 export interface DataWriter {
@@ -32,14 +32,7 @@ export function createDataWriter(
         const previous = store.getState();
         const edited = edit(previous);
         if (edited === previous) return;
-        const schedules =
-          edited.schedules === previous.schedules
-            ? previous.schedules
-            : edited.schedules.map((schedule) => {
-                const { id } = schedule.profile;
-                const stored = previous.schedules.find(({ profile }) => profile.id === id);
-                return prepareSchedule(stored, schedule);
-              });
+        const schedules = prepareSchedules(previous.schedules, edited.schedules);
         const next = { schedules, settings: edited.settings };
         await writeChanges(database, previous, next);
         store.setState(next, true);

@@ -61,11 +61,7 @@ function prepareItems<Item extends { id: string; profileId: string }>(
   return [...items, ...[...remainingById.values()].map(prepareItem)];
 }
 
-/**
- * Returns `next` exactly as the database will hold it. Throws if a changed record is invalid, so
- * that nothing can be stored which a backup could not restore.
- */
-export function prepareSchedule(previous: Schedule | undefined, next: Schedule): Schedule {
+function prepareSchedule(previous: Schedule | undefined, next: Schedule): Schedule {
   if (next === previous) return next;
   const { id } = next.profile;
   const rotations = prepareItems(id, previous?.rotations ?? [], next.rotations, parseRotation);
@@ -85,4 +81,14 @@ export function prepareSchedule(previous: Schedule | undefined, next: Schedule):
       parseOrThrow(note, noteValidator),
     ),
   };
+}
+
+/**
+ * Returns `next` exactly as the database will hold it. Throws if a changed record is invalid, so
+ * that nothing can be stored which a backup could not restore.
+ */
+export function prepareSchedules(previous: Schedule[], next: Schedule[]): Schedule[] {
+  if (next === previous) return next;
+  const previousById = new Map(previous.map((schedule) => [schedule.profile.id, schedule]));
+  return next.map((schedule) => prepareSchedule(previousById.get(schedule.profile.id), schedule));
 }
