@@ -28,7 +28,6 @@ export function OutputPanel({ controls }: { controls: PreviewControls }) {
         <WidgetPreview
           snapshot={widgetSnapshot}
           currentTime={options.now === null ? realTime : Date.parse(options.now)}
-          deviceInfo={options}
           onPress={controls.tapWidget}
         />
       </section>

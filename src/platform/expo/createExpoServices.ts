@@ -4,6 +4,7 @@ import * as Haptics from 'expo-haptics';
 import * as SplashScreen from 'expo-splash-screen';
 import { Linking, Platform } from 'react-native';
 
+import { WIDGET_URL } from '../../widget/widgetIdentifiers';
 import type { Services } from '../services';
 import { AndroidDatePicker, AndroidTimePicker } from './AndroidPickers';
 import { expoFileService } from './expoFileService';
@@ -12,7 +13,6 @@ import { openExpoDatabase } from './openExpoDatabase';
 import { readDeviceInfo } from './readDeviceInfo';
 import { showNativeDialog } from './showNativeDialog';
 
-const WIDGET_URL = 'shiftplanner://today';
 const TOAST_DURATION_SECONDS = { success: 2, error: 4 };
 
 /** The services of a phone. The entry point supplies the platform's `publishWidgetSnapshot`. */

@@ -1,0 +1,2 @@
+/** Only Android has a widget task. On iOS, WidgetKit advances the timeline without the app. */
+export function registerWidgetTask(): void {}
