@@ -12,7 +12,8 @@ const withWidgetPrivacyManifest: ConfigPlugin = (config) =>
   withXcodeProject(config, (modConfig) => {
     const project = modConfig.modResults;
     const [targetId, target] = IOSConfig.Target.findNativeTargetByName(project, WIDGET_TARGET_NAME);
-    if (target.buildPhases.some(({ comment }) => comment === 'Resources')) return modConfig;
+    const buildPhases: { comment: string }[] = target.buildPhases;
+    if (buildPhases.some(({ comment }) => comment === 'Resources')) return modConfig;
 
     const appManifest = project.hasFile(`${modConfig.modRequest.projectName}/${MANIFEST_NAME}`);
     if (!appManifest) throw new Error(`Expected ${MANIFEST_NAME} in the Xcode project`);

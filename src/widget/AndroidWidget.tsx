@@ -118,9 +118,7 @@ function MediumLayout({ medium, scale }: { medium: MediumWidgetView; scale: numb
             <FlexWidget style={{ width: 0, flex: 1 }}>
               <Label text={medium.headline} scale={scale} />
             </FlexWidget>
-            <FlexWidget style={{ width: 0, flex: 1, alignItems: 'flex-end' }}>
-              <Header header={medium.header} scale={scale} />
-            </FlexWidget>
+            <Header header={medium.header} scale={scale} />
           </FlexWidget>
           <Label text={medium.summary} scale={scale} />
         </FlexWidget>

@@ -1,12 +1,17 @@
+import { truncateMiddle } from '../domain/textFormat';
 import { COLORS, PALETTES, type ColorScheme } from '../theme/colors';
 import { WEEK_DAY_COUNT } from './buildWidgetSnapshot';
 import type { WidgetBadge, WidgetContent, WidgetIcon, WidgetSnapshot } from './snapshotTypes';
 import { EXPIRED_CONTENT } from './widgetContent';
 import { WIDGET_URL } from './widgetIdentifiers';
 
-/** The character counts that fit the width of the small widget at the larger font size. */
+/** The character counts that fit the width of the small widget at each font size. */
 const MAX_LARGE_HEADLINE_LENGTH = 9;
+const MAX_MEDIUM_HEADLINE_LINE_LENGTH = 11;
 const MAX_LARGE_TIME_LINE_LENGTH = 13;
+
+/** Leaves room for the headline beside the name in the medium widget. */
+const MAX_MEDIUM_NAME_LENGTH = 10;
 
 export interface WidgetText {
   text: string;
@@ -79,17 +84,24 @@ function createTile({ icon, paletteName }: WidgetBadge, scheme: ColorScheme): Wi
   return { icon, color: text, backgroundColor: tint };
 }
 
+function createHeadline(text: string, color: string, isSplit: boolean): WidgetText {
+  if (!isSplit && text.length <= MAX_LARGE_HEADLINE_LENGTH) {
+    return createText(text, 26, 'bold', color);
+  }
+  const lineCount = isSplit ? 1 : 2;
+  const fontSize = text.length <= lineCount * MAX_MEDIUM_HEADLINE_LINE_LENGTH ? 19 : 16;
+  return createText(text, fontSize, 'bold', color, lineCount);
+}
+
 function buildSmallLines(content: WidgetContent, color: string, secondaryColor: string) {
   const { headline, timeLines, footnote } = content;
   const isSplit = timeLines.length > 1;
-  const isHeadlineLarge = !isSplit && headline.length <= MAX_LARGE_HEADLINE_LENGTH;
   const hasLongTimeLine = timeLines.some((line) => line.length > MAX_LARGE_TIME_LINE_LENGTH);
-  const headlineLineCount = isSplit || isHeadlineLarge ? 1 : 2;
   const lines = [
-    createText(headline, isHeadlineLarge ? 26 : 19, 'bold', color, headlineLineCount),
+    createHeadline(headline, color, isSplit),
     ...timeLines.map((line) => createText(line, hasLongTimeLine ? 13 : 15, 'semibold', color)),
   ];
-  // The small widget is five lines tall, including its header.
+  // Three time lines leave no height for the footnote.
   if (footnote && timeLines.length < 3) {
     lines.push(createText(footnote, 13, 'regular', secondaryColor, isSplit ? 1 : 2));
   }
@@ -139,6 +151,7 @@ export function buildWidgetView(
   }
 
   const { profileName } = snapshot;
+  const shortName = truncateMiddle(profileName, MAX_MEDIUM_NAME_LENGTH);
   const date = `${week[0].weekday} ${week[0].dayOfMonth}`;
   return {
     url: WIDGET_URL,
@@ -146,7 +159,7 @@ export function buildWidgetView(
     small: { ...small, header: createHeader(profileName, date, small.color) },
     medium: {
       backgroundColor: colors.surface,
-      header: createHeader(profileName, date, colors.secondaryText),
+      header: createHeader(shortName, date, colors.secondaryText),
       badge: createTile(content, scheme),
       headline: createText(content.headline, 17, 'bold', colors.text),
       summary: createText(formatSummary(content), 13, 'regular', colors.secondaryText, 2),

@@ -2,7 +2,7 @@ import { formatShortWeekday, formatUnambiguousDate } from '../domain/dateFormat'
 import { countDaysBetween, getDayOfMonth } from '../domain/dates';
 import { getSegmentLabel, getSegmentPaletteName, getShiftKind } from '../domain/segments';
 import { getDepartureUtc, type Shift } from '../domain/shifts';
-import { formatCount } from '../domain/textFormat';
+import { formatCount, truncateMiddle } from '../domain/textFormat';
 import { formatDuration, formatInstantTime } from '../domain/timeFormat';
 import { MS_PER_MINUTE } from '../domain/times';
 import { getLocalDate } from '../domain/timeZones';
@@ -10,8 +10,10 @@ import type { LocalDate, Profile } from '../domain/types';
 import type { WidgetBadge, WidgetContent } from './snapshotTypes';
 
 const MAX_TIME_LINE_COUNT = 3;
-/** The longest headline that fits the small widget without shrinking below body size. */
-const MAX_JOINED_LABEL_LENGTH = 16;
+/** The longest headline that fits the small widget on one line. */
+const MAX_JOINED_LABEL_LENGTH = 14;
+/** Leaves room in the footnote for the date or time that follows the label. */
+const MAX_FOOTNOTE_LABEL_LENGTH = 13;
 /** A weekday and a day of the month identify a date only within the shortest month. */
 const SHORTEST_MONTH_DAY_COUNT = 28;
 
@@ -63,11 +65,15 @@ function formatDeviceTime(instantUtc: number, options: ContentOptions): string {
   return formatInstantTime(instantUtc, options.deviceTimeZone, options.hour24);
 }
 
+function formatFootnoteLabel({ segment }: Shift): string {
+  return truncateMiddle(getSegmentLabel(segment), MAX_FOOTNOTE_LABEL_LENGTH);
+}
+
 function formatNextShift({ date, nextShift }: DeviceDay, options: ContentOptions): string {
   if (!nextShift) return 'No shifts ahead';
   const startDate = getLocalDate(nextShift.startUtc, options.deviceTimeZone);
   const dayOffset = countDaysBetween(date, startDate);
-  const prefix = `Next: ${getSegmentLabel(nextShift.segment)}`;
+  const prefix = `Next: ${formatFootnoteLabel(nextShift)}`;
   if (dayOffset === 1) return `${prefix}, tomorrow`;
   if (dayOffset >= SHORTEST_MONTH_DAY_COUNT) {
     return `${prefix}, ${formatUnambiguousDate(startDate, date)}`;
@@ -110,7 +116,7 @@ function buildCarriedContent(shift: Shift, day: DeviceDay, options: ContentOptio
   let footnote = day.isKnown ? 'Then off' : 'Then nothing entered';
   if (followingShift) {
     const startTime = formatDeviceTime(followingShift.startUtc, options);
-    footnote = `Then ${getSegmentLabel(followingShift.segment)}, ${startTime}`;
+    footnote = `Then ${formatFootnoteLabel(followingShift)}, ${startTime}`;
   }
   return {
     ...getShiftBadge(shift),
