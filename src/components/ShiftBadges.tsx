@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { getSegmentLabel, getSegmentPaletteName } from '../domain/segments';
 import { formatCompactTime } from '../domain/timeFormat';
 import type { SegmentDefinition, ShiftType } from '../domain/types';
+import { createMutedSwatch } from '../theme/colorMath';
 import { RADII } from '../theme/metrics';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -14,6 +15,8 @@ interface ShiftBadgesProps {
   hour24: boolean;
   /** The width available to a badge, in points. */
   width: number;
+  /** For a date outside the month in view. */
+  isMuted?: boolean;
 }
 
 /** The average advance of a semibold 11-point letter, in points. */
@@ -45,13 +48,14 @@ function BadgeLabel({
 }
 
 /** Fills a grid cell: label and start time for one segment, a start time each for a split shift. */
-export function ShiftBadges({ shiftType, hour24, width }: ShiftBadgesProps) {
-  const { palette } = useTheme();
+export function ShiftBadges({ shiftType, hour24, width, isMuted = false }: ShiftBadgesProps) {
+  const { palette, scheme } = useTheme();
   const isSplit = shiftType.length > 1;
   return (
     <View style={styles.badges}>
       {shiftType.map((segment, index) => {
-        const { text, tint } = palette[getSegmentPaletteName(segment)];
+        const swatch = palette[getSegmentPaletteName(segment)];
+        const { text, tint } = isMuted ? createMutedSwatch(swatch, scheme) : swatch;
         return (
           <View
             key={index}

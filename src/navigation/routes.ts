@@ -12,8 +12,8 @@ import type {
 import type { LocalDate, Profile, Rotation, YearMonth } from '../domain/types';
 
 export type TabParams = {
-  /** Each new params object moves the calendar to its `month`. */
-  Calendar: { month: YearMonth } | undefined;
+  /** Each new params object moves the calendar to its `month`, and selects its `profileId`. */
+  Calendar: { month: YearMonth; profileId?: string } | undefined;
   Agenda: undefined;
   /** Each new params object selects its profiles and the week that starts on `from`. */
   Compare: { profileIds: string[]; from: LocalDate } | undefined;
@@ -40,6 +40,8 @@ export type StackParams = {
   NoteEditor: { profileId: string; date: LocalDate; noteId?: string };
   /** A null `profileId` shows all profiles. */
   DayDetail: { profileId: string | null; date: LocalDate };
+  /** Assigns shifts to dates by tap or drag. */
+  MonthEditor: { profileId: string; month: YearMonth };
   Year: { profileId: string; year: number };
   /** A null `profileId` presets all profiles. */
   Export: { profileId: string | null; month: YearMonth } | undefined;

@@ -8,6 +8,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useMemo } from 'react';
 
 import { getYearMonth } from '../domain/dates';
+import { MonthEditorScreen } from '../features/calendar/MonthEditorScreen';
 import { YearScreen } from '../features/calendar/YearScreen';
 import { CommitmentEditorScreen } from '../features/commitments/CommitmentEditorScreen';
 import { CommitmentsScreen } from '../features/commitments/CommitmentsScreen';
@@ -73,6 +74,11 @@ export function RootNavigator() {
           <Stack.Screen name="Commitments" component={CommitmentsScreen} />
           <Stack.Screen name="CommitmentEditor" component={CommitmentEditorScreen} />
           <Stack.Screen name="NoteEditor" component={NoteEditorScreen} />
+          <Stack.Screen
+            name="MonthEditor"
+            component={MonthEditorScreen}
+            options={{ animation: 'fade' }}
+          />
           <Stack.Screen name="Year" component={YearScreen} />
           <Stack.Screen name="Export" component={ExportScreen} />
         </Stack.Group>

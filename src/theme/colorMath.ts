@@ -46,3 +46,10 @@ export function createProfileSwatch(color: string, scheme: ColorScheme): Swatch 
   const tint = mixColors(color, surface, 0.45);
   return { text: getReadableTextColor(tint), tint, bar: mixColors(color, '#FFFFFF', 0.8) };
 }
+
+/** Fades a swatch into the background. Opacity would take its text below a contrast of 4.5. */
+export function createMutedSwatch({ bar }: Swatch, scheme: ColorScheme): Swatch {
+  const { background, secondaryText, text } = COLORS[scheme];
+  const tint = mixColors(bar, background, 0.12);
+  return { text: getContrastRatio(secondaryText, tint) >= 4.5 ? secondaryText : text, tint, bar };
+}

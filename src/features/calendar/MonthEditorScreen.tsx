@@ -1,0 +1,3 @@
+export function MonthEditorScreen() {
+  return null;
+}
