@@ -93,6 +93,10 @@ export function getMonthRange(month: YearMonth): DateRange {
   return { from: `${month}-01`, to: addDays(`${addMonths(month, 1)}-01`, -1) };
 }
 
+export function getYearRange(year: number): DateRange {
+  return { from: `${createYearMonth(year, 0)}-01`, to: `${createYearMonth(year, 11)}-31` };
+}
+
 /** Returns the four to six whole weeks that contain `month`. */
 export function getMonthGridRange(month: YearMonth, weekStart: Settings['weekStart']): DateRange {
   const { from, to } = getMonthRange(month);

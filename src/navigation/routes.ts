@@ -12,8 +12,8 @@ import type {
 import type { LocalDate, Profile, Rotation, YearMonth } from '../domain/types';
 
 export type TabParams = {
-  /** Each new params object moves the calendar to its `month`, and selects its `profileId`. */
-  Calendar: { month: YearMonth; profileId?: string } | undefined;
+  /** Each new params object moves the calendar to its `month`. */
+  Calendar: { month: YearMonth } | undefined;
   Agenda: undefined;
   /** Each new params object selects its profiles and the week that starts on `from`. */
   Compare: { profileIds: string[]; from: LocalDate } | undefined;

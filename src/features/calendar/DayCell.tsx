@@ -41,7 +41,8 @@ function CellContent({ cell, hour24, width }: Pick<DayCellProps, 'cell' | 'hour2
       </View>
     );
   }
-  if (!day || profileDays.length > 1) return <ProfileRows days={profileDays} isMuted={!isInMonth} />;
+  if (!day || profileDays.length > 1)
+    return <ProfileRows days={profileDays} isMuted={!isInMonth} />;
   if (day.status === 'work') {
     return (
       <View style={[styles.badges, day.isChanged && styles.changedBadges]}>

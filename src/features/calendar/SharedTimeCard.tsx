@@ -76,6 +76,7 @@ function NextFreeWindowCard({ schedules }: { schedules: readonly Schedule[] }) {
 
 /** For two or more schedules. */
 export function SharedTimeCard({ schedules }: { schedules: readonly Schedule[] }) {
-  if (schedules.length <= MAX_COMPARED_PROFILES) return <NextFreeWindowCard schedules={schedules} />;
+  if (schedules.length <= MAX_COMPARED_PROFILES)
+    return <NextFreeWindowCard schedules={schedules} />;
   return <CompareCard title="Find time together" subtitle="Pick up to four people in Compare" />;
 }

@@ -6,9 +6,12 @@ import type { TabParams } from '../../navigation/routes';
 import { useProfileToday } from './useProfileToday';
 
 /** Holds the month and profile in view. An undefined `schedule` stands for all profiles. */
-export function useCalendarSelection(schedules: readonly Schedule[], params: TabParams['Calendar']) {
-  // Null selects all profiles. An id that no profile has selects the first.
-  const [profileId, setProfileId] = useState<string | null | undefined>(params?.profileId);
+export function useCalendarSelection(
+  schedules: readonly Schedule[],
+  params: TabParams['Calendar'],
+) {
+  // Null selects all profiles. Undefined, or the id of a deleted profile, selects the first.
+  const [profileId, setProfileId] = useState<string | null>();
   // While undefined, the month follows today.
   const [selectedMonth, setMonth] = useState<YearMonth | undefined>(params?.month);
   const [appliedParams, setAppliedParams] = useState(params);
@@ -16,7 +19,6 @@ export function useCalendarSelection(schedules: readonly Schedule[], params: Tab
   if (params !== appliedParams) {
     setAppliedParams(params);
     if (params) setMonth(params.month);
-    if (params?.profileId) setProfileId(params.profileId);
   }
 
   const schedule =

@@ -1,0 +1,43 @@
+import { getMonthRange } from '../../domain/dates';
+import { hasRepeatingShifts, listRotationDays } from '../../domain/rotations';
+import {
+  getShiftTypeLabel,
+  isSameShiftType,
+  listDistinctShiftTypes,
+  listShiftTypes,
+} from '../../domain/shiftTypes';
+import type { LocalTime, Rotation, ShiftType, YearMonth } from '../../domain/types';
+
+function createShiftType(label: string, start: LocalTime, end: LocalTime): ShiftType {
+  return [{ label, start, end, overnight: end <= start, color: null }];
+}
+
+const TYPICAL_SHIFT_TYPES: readonly ShiftType[] = [
+  createShiftType('Day', '07:00', '19:00'),
+  createShiftType('Night', '19:00', '07:00'),
+  createShiftType('Early', '06:00', '14:00'),
+  createShiftType('Late', '14:00', '22:00'),
+];
+
+/**
+ * Returns the profile's shift types, those of `month` first. A profile without a rotation also gets
+ * the typical ones whose labels it does not use yet.
+ */
+export function listOfferedShiftTypes(
+  rotations: readonly Rotation[],
+  month: YearMonth,
+): ShiftType[] {
+  const monthDays = listRotationDays(rotations, getMonthRange(month));
+  const monthTypes = listDistinctShiftTypes(monthDays.map(({ segments }) => segments));
+  const otherTypes = listShiftTypes(rotations).filter(
+    (shiftType) => !monthTypes.some((monthType) => isSameShiftType(monthType, shiftType)),
+  );
+  const ownTypes = [...monthTypes, ...otherTypes];
+  if (hasRepeatingShifts(rotations)) return ownTypes;
+
+  const ownLabels = new Set(ownTypes.map(getShiftTypeLabel));
+  return [
+    ...ownTypes,
+    ...TYPICAL_SHIFT_TYPES.filter((shiftType) => !ownLabels.has(getShiftTypeLabel(shiftType))),
+  ];
+}
