@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { createContext, useContext, useMemo, useState, type ReactNode } from 'react';
 
 import { MAX_RECOVERY_SLEEP_MIN } from '../domain/limits';
 import { needsRecoverySleepAnswer } from '../domain/sleep';
@@ -16,24 +16,51 @@ export const RECOVERY_SLEEP_OPTIONS: DurationOptions = {
   stepMin: 15,
 };
 
-/**
- * Asks for `recoverySleepMin` whenever a profile needs it, however its night shift was stored. A
- * dismissed question returns with the profile's next change.
- */
-export function RecoverySleepPrompt({ isVisible }: { isVisible: boolean }) {
+interface Dismissals {
+  /** Every save replaces the profile object, so a dismissal lasts until the next change. */
+  dismissedProfiles: readonly Profile[];
+  dismissProfile(profile: Profile): void;
+}
+
+const DismissalsContext = createContext<Dismissals>({
+  dismissedProfiles: [],
+  dismissProfile: () => undefined,
+});
+
+/** Makes a dismissal on one screen apply to the prompts of the others. */
+export function RecoverySleepProvider({ children }: { children: ReactNode }) {
+  const [dismissedProfiles, setDismissedProfiles] = useState<Profile[]>([]);
+  const dismissals = useMemo<Dismissals>(
+    () => ({
+      dismissedProfiles,
+      dismissProfile: (profile) => setDismissedProfiles([...dismissedProfiles, profile]),
+    }),
+    [dismissedProfiles],
+  );
+  return <DismissalsContext value={dismissals}>{children}</DismissalsContext>;
+}
+
+interface RecoverySleepPromptProps {
+  /** True while the hosting screen is focused. */
+  isVisible: boolean;
+  /** Limits the question to one profile. */
+  profileId?: string;
+}
+
+/** Asks for `recoverySleepMin` whenever a profile needs it, however its night shift was stored. */
+export function RecoverySleepPrompt({ isVisible, profileId }: RecoverySleepPromptProps) {
   const schedules = useSchedules();
   const { updateProfile } = useCommands();
   const { submit, isSubmitting } = useSubmit();
-  const [dismissedProfiles, setDismissedProfiles] = useState<Profile[]>([]);
-  const profile = useMemo(
-    () =>
-      schedules.find(
-        (schedule) =>
-          !dismissedProfiles.includes(schedule.profile) && needsRecoverySleepAnswer(schedule),
-      )?.profile,
-    [schedules, dismissedProfiles],
-  );
-  if (!isVisible || !profile) return null;
+  const { dismissedProfiles, dismissProfile } = useContext(DismissalsContext);
+  const profile = useMemo(() => {
+    if (!isVisible) return undefined;
+    return schedules
+      .filter(({ profile }) => profileId === undefined || profile.id === profileId)
+      .filter(({ profile }) => !dismissedProfiles.includes(profile))
+      .find(needsRecoverySleepAnswer)?.profile;
+  }, [isVisible, profileId, schedules, dismissedProfiles]);
+  if (!profile) return null;
 
   return (
     <DurationSheet
@@ -47,7 +74,7 @@ export function RecoverySleepPrompt({ isVisible }: { isVisible: boolean }) {
       onConfirm={(recoverySleepMin) =>
         submit(() => updateProfile(profile.id, { recoverySleepMin }))
       }
-      onClose={() => setDismissedProfiles([...dismissedProfiles, profile])}
+      onClose={() => dismissProfile(profile)}
     />
   );
 }

@@ -4,6 +4,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { match } from 'ts-pattern';
 
+import { RecoverySleepProvider } from '../components/RecoverySleepPrompt';
 import type { Services } from '../platform/services';
 import { PlannerContext } from '../store/plannerContext';
 import { ThemeProvider } from '../ui/theme';
@@ -24,7 +25,9 @@ function AppContent({ services }: { services: Services }) {
       .with({ status: 'ready' }, ({ planner }) => (
         <PlannerContext value={planner}>
           <ErrorBoundary>
-            <RootNavigator />
+            <RecoverySleepProvider>
+              <RootNavigator />
+            </RecoverySleepProvider>
           </ErrorBoundary>
         </PlannerContext>
       ))

@@ -23,8 +23,26 @@ export function ListCard({ children }: { children: ReactNode }) {
   );
 }
 
+interface ListCardItemProps {
+  isFirst: boolean;
+  isLast: boolean;
+  children: ReactNode;
+}
+
+/** One row of a `ListCard`, for a virtualized list that renders its rows separately. */
+export function ListCardItem({ isFirst, isLast, children }: ListCardItemProps) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.card, !isFirst && styles.squareTop, !isLast && styles.squareBottom]}>
+      <View style={!isFirst && styles.divided}>{children}</View>
+    </View>
+  );
+}
+
 const useStyles = createStylesHook((colors) => ({
   card: { paddingHorizontal: 14, borderRadius: RADII.card, backgroundColor: colors.surface },
   padded: { paddingVertical: 14 },
+  squareTop: { borderTopLeftRadius: 0, borderTopRightRadius: 0 },
+  squareBottom: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
   divided: { borderTopWidth: 1, borderTopColor: colors.border },
 }));

@@ -1,7 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 
 import { RecoverySleepPrompt } from '../../components/RecoverySleepPrompt';
+import { useEditorExit } from '../../components/useEditorExit';
 import type { StackScreenProps } from '../../navigation/routes';
+import { useServices } from '../../store/plannerContext';
 import { Button } from '../../ui/Button';
 import { ModalHeader } from '../../ui/ModalHeader';
 import { Screen } from '../../ui/Screen';
@@ -10,8 +12,6 @@ import { ProfileRoutineFields } from './ProfileRoutineFields';
 import { ScheduleLinks } from './ScheduleLinks';
 import { useDeleteProfile } from './useDeleteProfile';
 import { useProfileForm } from './useProfileForm';
-import { useEditorExit } from '../../components/useEditorExit';
-import { useServices } from '../../store/plannerContext';
 
 export function ProfileEditorScreen({ navigation, route }: StackScreenProps<'ProfileEditor'>) {
   const { profileId, draftRotation = null } = route.params ?? {};
@@ -50,7 +50,11 @@ export function ProfileEditorScreen({ navigation, route }: StackScreenProps<'Pro
   }
 
   if (!isNew && !storedSchedule) {
-    return <Screen header={<ModalHeader title="Edit profile" onClose={exitEditor} />}>{null}</Screen>;
+    return (
+      <Screen header={<ModalHeader title="Edit profile" onClose={() => exitEditor()} />}>
+        {null}
+      </Screen>
+    );
   }
 
   return (

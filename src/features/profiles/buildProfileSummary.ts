@@ -45,7 +45,10 @@ function buildShiftStatus(schedule: Schedule, { nowUtc, hour24 }: SummaryContext
   const name = getSegmentLabel(shift.segment);
   if (shift.startUtc > nowUtc) {
     const time = formatInstantTime(shift.startUtc, timeZone, hour24);
-    return { label: 'Next shift', text: `${name}, ${formatRelativeDate(shift.date, today)} ${time}` };
+    return {
+      label: 'Next shift',
+      text: `${name}, ${formatRelativeDate(shift.date, today)} ${time}`,
+    };
   }
   const endDate = getLocalDate(shift.endUtc, timeZone);
   const endTime = formatInstantTime(shift.endUtc, timeZone, hour24);
@@ -57,7 +60,9 @@ function buildShiftStatus(schedule: Schedule, { nowUtc, hour24 }: SummaryContext
 export function buildProfileSummary(schedule: Schedule, context: SummaryContext): ProfileSummary {
   const { timeZone } = schedule.profile;
   const { nowUtc, deviceTimeZone } = context;
-  const offsetText = formatOffsetDifference(getOffsetDifferenceMin(nowUtc, timeZone, deviceTimeZone));
+  const offsetText = formatOffsetDifference(
+    getOffsetDifferenceMin(nowUtc, timeZone, deviceTimeZone),
+  );
   const city = getTimeZoneCity(timeZone);
   const lastKnownDate = getLastKnownDate(schedule.rotations);
   const week = createDateRange(getLocalDate(nowUtc, timeZone), 7);

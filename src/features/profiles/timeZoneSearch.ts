@@ -30,7 +30,13 @@ export type TimeZoneIndex = readonly IndexEntry[];
 
 type ZoneRecord = Pick<
   RawTimeZone,
-  'name' | 'alternativeName' | 'abbreviation' | 'group' | 'countryName' | 'countryCode' | 'mainCities'
+  | 'name'
+  | 'alternativeName'
+  | 'abbreviation'
+  | 'group'
+  | 'countryName'
+  | 'countryCode'
+  | 'mainCities'
 >;
 
 const UTC_RECORD: ZoneRecord = {

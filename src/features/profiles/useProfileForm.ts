@@ -48,15 +48,19 @@ export function useProfileForm(profileId: string | undefined, draftRotation: Rot
   function validateProfile(): boolean {
     setIsValidated(true);
     // The invalid field can be scrolled out of view.
-    const [firstMessage] = Object.values(errors);
-    if (firstMessage) services.showToast({ kind: 'error', title: 'Check the marked field' });
+    if (hasErrors(errors)) services.showToast({ kind: 'error', title: 'Check the marked field' });
     return !hasErrors(errors);
   }
 
   async function writeProfile(): Promise<void> {
     if (profileId === undefined) {
       const rotations = draftRotation ? [draftRotation] : [];
-      await commands.addSchedule({ profile: trimmedProfile, rotations, commitments: [], notes: [] });
+      await commands.addSchedule({
+        profile: trimmedProfile,
+        rotations,
+        commitments: [],
+        notes: [],
+      });
     } else if (hasChangedFields) {
       await commands.updateProfile(profileId, unsavedChanges);
     }
