@@ -63,6 +63,13 @@ export interface SegmentDefinition {
 /** The segments of one day, ordered by start. An empty list is a day off. */
 export type ShiftType = readonly SegmentDefinition[];
 
+/** The repeating part of a rotation, as an editor holds it. */
+export interface Cycle {
+  anchorDate: LocalDate;
+  /** One shift type per day of the cycle. */
+  days: readonly ShiftType[];
+}
+
 export interface ShiftSegment extends SegmentDefinition {
   id: string;
   rotationId: string;

@@ -9,7 +9,7 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
-import type { LocalDate, Profile, Rotation, YearMonth } from '../domain/types';
+import type { Cycle, LocalDate, Profile, Rotation, YearMonth } from '../domain/types';
 
 export type TabParams = {
   /** Each new params object moves the calendar to its `month`. */
@@ -28,9 +28,13 @@ export type StackParams = {
   /** Edits the base rotation of a stored profile, or of one that has not been saved yet. */
   RotationEditor: { profileId: string } | { draftProfile: Profile; draftRotation: Rotation | null };
   Exceptions: { profileId: string };
-  /** Without `rotationId`, creates an exception that starts on `date` or today. */
-  ExceptionEditor: { profileId: string; rotationId?: string; date?: LocalDate };
-  Leave: { profileId: string; date?: LocalDate };
+  /**
+   * Without `rotationId`, creates an exception that starts on `date` or today. `draftCycle` replaces
+   * the copy of the active cycle that it starts from.
+   */
+  ExceptionEditor: { profileId: string; rotationId?: string; date?: LocalDate; draftCycle?: Cycle };
+  /** Without `rotationId`, creates leave that starts on `date` or today. */
+  Leave: { profileId: string; rotationId?: string; date?: LocalDate };
   Swap: { profileId: string; date: LocalDate };
   /** Edits the times of one date. `isAddingShift` starts with an extra segment. */
   DayShiftEditor: { profileId: string; date: LocalDate; isAddingShift?: boolean };

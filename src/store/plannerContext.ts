@@ -1,6 +1,7 @@
 import { createContext, useContext } from 'react';
 import { useStore } from 'zustand';
 
+import { getLocalDate } from '../domain/timeZones';
 import type { LocalDate, Schedule, Settings } from '../domain/types';
 import type { Services } from '../platform/services';
 import type { Commands } from './createCommands';
@@ -44,6 +45,11 @@ export function useNowUtc(): number {
 
 export function useToday(): LocalDate {
   return useStore(usePlanner().clockStore, ({ today }) => today);
+}
+
+/** The current date in `timeZone`, such as that of a profile. */
+export function useTodayInZone(timeZone: string): LocalDate {
+  return useStore(usePlanner().clockStore, ({ nowUtc }) => getLocalDate(nowUtc, timeZone));
 }
 
 export function useDeviceTimeZone(): string {

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { createStylesHook } from './theme';
+import { Touchable } from './Touchable';
 
 interface StepperProps {
   valueText: string;
@@ -14,11 +15,26 @@ interface StepperProps {
   onDecrement?(): void;
   /** Absent at the upper limit. */
   onIncrement?(): void;
+  /** Makes the value a button, for a range too wide to step through. */
+  valueButton?: { label: string; onPress(): void };
 }
 
 export function Stepper(props: StepperProps) {
   const { valueText, decrementLabel, incrementLabel, onDecrement, onIncrement } = props;
+  const { valueButton } = props;
   const styles = useStyles();
+  const value = (
+    <Text
+      aria-live="polite"
+      weight="medium"
+      color={valueButton ? 'accent' : 'text'}
+      isCentered
+      maxFontSizeMultiplier={1.6}
+      style={styles.value}
+    >
+      {valueText}
+    </Text>
+  );
   return (
     <View style={styles.stepper}>
       <View style={styles.background} />
@@ -30,15 +46,17 @@ export function Stepper(props: StepperProps) {
         isDisabled={!onDecrement}
         onPress={() => onDecrement?.()}
       />
-      <Text
-        aria-live="polite"
-        weight="medium"
-        isCentered
-        maxFontSizeMultiplier={1.6}
-        style={styles.value}
-      >
-        {valueText}
-      </Text>
+      {valueButton ? (
+        <Touchable
+          aria-label={`${valueButton.label}, ${valueText}`}
+          onPress={valueButton.onPress}
+          style={styles.valueButton}
+        >
+          {value}
+        </Touchable>
+      ) : (
+        value
+      )}
       <IconButton
         icon={Plus}
         label={incrementLabel}
@@ -63,4 +81,5 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.fill,
   },
   value: { minWidth: 56 },
+  valueButton: { alignSelf: 'stretch', justifyContent: 'center' },
 }));
