@@ -1,3 +1,90 @@
-export function DayShiftEditorScreen() {
-  return null;
+import { useMemo, useState } from 'react';
+
+import { appendSegment, hasNextDayOverlap } from '../../components/cycle/shiftForm';
+import { ShiftTypeForm } from '../../components/cycle/ShiftTypeForm';
+import { useShiftForm } from '../../components/cycle/useShiftForm';
+import { useEditorExit } from '../../components/useEditorExit';
+import { useSubmit } from '../../components/useSubmit';
+import { formatShortDate } from '../../domain/dateFormat';
+import { addDays } from '../../domain/dates';
+import { MAX_SEGMENTS_PER_DAY } from '../../domain/limits';
+import { getRotationDay } from '../../domain/rotations';
+import { extractSegmentDefinition } from '../../domain/segments';
+import type { LocalDate, Rotation, Schedule, ShiftType } from '../../domain/types';
+import type { StackScreenProps } from '../../navigation/routes';
+import { useCommands, useSchedule } from '../../store/plannerContext';
+import { ModalHeader } from '../../ui/ModalHeader';
+import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+
+type ScreenProps = StackScreenProps<'DayShiftEditor'>;
+
+function getShiftType(rotations: readonly Rotation[], date: LocalDate): ShiftType {
+  return getRotationDay(rotations, date).segments.map(extractSegmentDefinition);
+}
+
+function findOverlapNotice(previousDay: ShiftType, day: ShiftType, nextDay: ShiftType) {
+  if (hasNextDayOverlap(day, nextDay)) {
+    return 'This runs into the next day’s shift. The shared hours count once.';
+  }
+  return hasNextDayOverlap(previousDay, day)
+    ? 'This starts before the previous day’s shift ends. The shared hours count once.'
+    : null;
+}
+
+function DayShiftEditor({ schedule, route, navigation }: ScreenProps & { schedule: Schedule }) {
+  const { profileId, date, isAddingShift } = route.params;
+  const { profile, rotations } = schedule;
+  const { assignShift } = useCommands();
+  const { submit, isSubmitting } = useSubmit();
+  const [initialShiftType] = useState(() => {
+    const current = getShiftType(rotations, date);
+    const isAppending = isAddingShift && current.length < MAX_SEGMENTS_PER_DAY;
+    return isAppending ? appendSegment(current) : current;
+  });
+  const { shiftType, setShiftType, hasChanges, validateShiftType } = useShiftForm(initialShiftType);
+  const exitEditor = useEditorExit(hasChanges);
+  const { previousDay, nextDay } = useMemo(
+    () => ({
+      previousDay: getShiftType(rotations, addDays(date, -1)),
+      nextDay: getShiftType(rotations, addDays(date, 1)),
+    }),
+    [rotations, date],
+  );
+
+  async function saveDay() {
+    const validShiftType = validateShiftType();
+    if (!validShiftType) return;
+    const isSaved = await submit(() => assignShift(profileId, [date], validShiftType), {
+      successTitle: `${formatShortDate(date)} saved`,
+    });
+    if (isSaved) exitEditor();
+  }
+
+  return (
+    <Screen
+      header={
+        <ModalHeader
+          title={formatShortDate(date)}
+          isBusy={isSubmitting}
+          onClose={() => navigation.goBack()}
+          onConfirm={saveDay}
+        />
+      }
+    >
+      <Text variant="caption" color="secondaryText" isCentered>
+        {profile.name} · Changes this date only
+      </Text>
+      <ShiftTypeForm
+        shiftType={shiftType}
+        notice={findOverlapNotice(previousDay, shiftType, nextDay)}
+        onChange={setShiftType}
+      />
+    </Screen>
+  );
+}
+
+export function DayShiftEditorScreen(props: ScreenProps) {
+  const schedule = useSchedule(props.route.params.profileId);
+  return schedule ? <DayShiftEditor {...props} schedule={schedule} /> : null;
 }

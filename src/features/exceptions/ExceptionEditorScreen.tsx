@@ -1,3 +1,125 @@
-export function ExceptionEditorScreen() {
-  return null;
+import { useMemo, useReducer, useState } from 'react';
+
+import { extractCycle, generatePreviewId, isSameCycle } from '../../components/cycle/cycle';
+import { CycleEditor } from '../../components/cycle/CycleEditor';
+import { createCycleState, reduceCycle } from '../../components/cycle/cycleReducer';
+import { SchedulePreview } from '../../components/cycle/SchedulePreview';
+import { useEditorExit } from '../../components/useEditorExit';
+import { formatUnambiguousDate } from '../../domain/dateFormat';
+import { saveRotation } from '../../domain/exceptionEdits';
+import type { Schedule } from '../../domain/types';
+import { findRotationErrors } from '../../domain/validation/rotationValidator';
+import type { StackScreenProps } from '../../navigation/routes';
+import { useSchedule, useServices, useTodayInZone } from '../../store/plannerContext';
+import { Button } from '../../ui/Button';
+import { ModalHeader } from '../../ui/ModalHeader';
+import { Screen } from '../../ui/Screen';
+import {
+  buildException,
+  copyActiveCycle,
+  createEmptyException,
+  extractExceptionFields,
+  findException,
+  hasSameFields,
+  type ExceptionFields,
+} from './exceptionDraft';
+import { ExceptionFieldsCard } from './ExceptionFieldsCard';
+import { useExceptionActions } from './useExceptionActions';
+
+type ScreenProps = StackScreenProps<'ExceptionEditor'>;
+
+function ExceptionEditor({ schedule, route, navigation }: ScreenProps & { schedule: Schedule }) {
+  const { rotationId, date, draftCycle } = route.params;
+  const { profile, rotations } = schedule;
+  const { generateId } = useServices();
+  const today = useTodayInZone(profile.timeZone);
+  const { saveException, deleteException, isSubmitting } = useExceptionActions(schedule);
+
+  const [stored] = useState(() => findException(rotations, rotationId));
+  const [template] = useState(
+    () =>
+      stored ?? {
+        ...createEmptyException(profile.id, date ?? today, generateId),
+        effectiveUntil: null,
+      },
+  );
+  const [fields, setFields] = useState(() => extractExceptionFields(template));
+  const [uneditedCycle, setUneditedCycle] = useState(() =>
+    stored ? extractCycle(stored) : copyActiveCycle(rotations, template.effectiveFrom),
+  );
+  const [state, dispatch] = useReducer(reduceCycle, draftCycle ?? uneditedCycle, createCycleState);
+
+  const isCycleEdited = !isSameCycle(state, uneditedCycle);
+  const exitEditor = useEditorExit(
+    isCycleEdited || !hasSameFields(fields, extractExceptionFields(template)),
+  );
+  const draft = useMemo(
+    () => buildException(template, fields, state, generatePreviewId),
+    [template, fields, state],
+  );
+  const firstDayText = formatUnambiguousDate(fields.effectiveFrom, today);
+
+  function changeFields(nextFields: ExceptionFields) {
+    setFields(nextFields);
+    // A new exception follows the rotation of its first day until the user edits the cycle.
+    if (!stored && !isCycleEdited && nextFields.effectiveFrom !== fields.effectiveFrom) {
+      const cycle = copyActiveCycle(rotations, nextFields.effectiveFrom);
+      setUneditedCycle(cycle);
+      dispatch({ type: 'replaceCycle', cycle });
+    }
+  }
+
+  async function saveDraft() {
+    const exception = buildException(template, fields, state, generateId);
+    if (await saveException(exception, `Schedule changes from ${firstDayText}`)) exitEditor();
+  }
+
+  const errors = findRotationErrors(draft);
+  return (
+    <Screen
+      header={
+        <ModalHeader
+          title={stored ? 'Edit exception' : 'New exception'}
+          isBusy={isSubmitting}
+          onClose={() => navigation.goBack()}
+          onConfirm={saveDraft}
+        />
+      }
+    >
+      <ExceptionFieldsCard
+        fields={fields}
+        errors={errors}
+        isLastDayOptional
+        notePlaceholder="Optional, such as New ward"
+        onChange={changeFields}
+      />
+      <CycleEditor
+        state={state}
+        referenceDate={{
+          date: fields.effectiveFrom,
+          label: fields.effectiveFrom === today ? 'today' : firstDayText,
+        }}
+        anchorDateError={errors.anchorDate}
+        dispatch={dispatch}
+      />
+      <SchedulePreview
+        title={`14 days from ${firstDayText}`}
+        rotations={saveRotation(schedule, draft).rotations}
+        from={fields.effectiveFrom}
+        cycleDays={state.days}
+      />
+      {stored && (
+        <Button
+          variant="danger"
+          label="Delete exception"
+          onPress={async () => (await deleteException(stored)) && exitEditor()}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function ExceptionEditorScreen(props: ScreenProps) {
+  const schedule = useSchedule(props.route.params.profileId);
+  return schedule ? <ExceptionEditor {...props} schedule={schedule} /> : null;
 }

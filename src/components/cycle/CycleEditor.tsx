@@ -1,0 +1,131 @@
+import { useCallback, useState } from 'react';
+
+import { getCycleDay } from '../../domain/rotations';
+import { getShiftTypeLabel, isSameShiftType } from '../../domain/shiftTypes';
+import { formatCount } from '../../domain/textFormat';
+import type { ShiftType } from '../../domain/types';
+import { Notice } from '../../ui/Notice';
+import { Section } from '../../ui/Section';
+import { findOverlapNotice } from './cycle';
+import type { ReferenceDate } from './CycleDayPicker';
+import { CycleGrid } from './CycleGrid';
+import { reduceCycle, type CycleAction, type CycleState } from './cycleReducer';
+import { CycleSettingsCard } from './CycleSettingsCard';
+import { ShiftPalette } from './ShiftPalette';
+import { ShiftTypeEditor } from './ShiftTypeEditor';
+
+type EditTarget =
+  | { kind: 'newShiftType' }
+  | { kind: 'shiftType'; shiftType: ShiftType }
+  | { kind: 'day'; cycleDay: number };
+
+interface ShiftEdit {
+  title: string;
+  description?: string;
+  initialShiftType: ShiftType;
+  createAction(shiftType: ShiftType): CycleAction;
+}
+
+function buildShiftEdit(target: EditTarget, days: readonly ShiftType[]): ShiftEdit {
+  switch (target.kind) {
+    case 'newShiftType':
+      return {
+        title: 'New shift',
+        initialShiftType: [],
+        createAction: (shiftType) => ({ type: 'addShiftType', shiftType }),
+      };
+    case 'shiftType': {
+      const previous = target.shiftType;
+      const dayCount = days.filter((day) => isSameShiftType(day, previous)).length;
+      return {
+        title: 'Edit shift',
+        description:
+          dayCount === 0
+            ? undefined
+            : `Changes every ${getShiftTypeLabel(previous)} in this cycle: ${formatCount(dayCount, 'day')}.`,
+        initialShiftType: previous,
+        createAction: (shiftType) => ({ type: 'replaceShiftType', previous, shiftType }),
+      };
+    }
+    case 'day':
+      return {
+        title: `Day ${target.cycleDay + 1}`,
+        description: 'Changes this day of the cycle only.',
+        initialShiftType: days[target.cycleDay] ?? [],
+        createAction: (shiftType) => ({
+          type: 'assignShift',
+          cycleDays: [target.cycleDay],
+          shiftType,
+        }),
+      };
+  }
+}
+
+interface CycleEditorProps {
+  state: CycleState;
+  referenceDate: ReferenceDate;
+  anchorDateError: string | undefined;
+  dispatch(action: CycleAction): void;
+}
+
+/** The fields that the rotation and exception editors share, as direct children of a `Screen`. */
+export function CycleEditor({ state, referenceDate, anchorDateError, dispatch }: CycleEditorProps) {
+  const { anchorDate, days, shiftTypes, selectedShiftType } = state;
+  const [editTarget, setEditTarget] = useState<EditTarget | null>(null);
+  const shiftEdit = editTarget && buildShiftEdit(editTarget, days);
+  const overlapNotice = findOverlapNotice(days);
+
+  const assignShift = useCallback(
+    (cycleDays: number[], shiftType: ShiftType) =>
+      dispatch({ type: 'assignShift', cycleDays, shiftType }),
+    [dispatch],
+  );
+  const editDay = useCallback((cycleDay: number) => setEditTarget({ kind: 'day', cycleDay }), []);
+
+  return (
+    <>
+      <CycleSettingsCard
+        cycle={state}
+        referenceDate={referenceDate}
+        anchorDateError={anchorDateError}
+        dispatch={dispatch}
+      />
+      <Section title="Pick a shift, then tap or drag across days">
+        <ShiftPalette
+          shiftTypes={shiftTypes}
+          selected={selectedShiftType}
+          onSelect={(shiftType) => dispatch({ type: 'selectShiftType', shiftType })}
+          onCreate={() => setEditTarget({ kind: 'newShiftType' })}
+          onEdit={(shiftType) => setEditTarget({ kind: 'shiftType', shiftType })}
+          onClearDays={() => assignShift([...days.keys()], [])}
+        />
+        <CycleGrid
+          days={days}
+          selectedShiftType={selectedShiftType}
+          highlight={{
+            cycleDay: getCycleDay({ anchorDate, cycleLength: days.length }, referenceDate.date),
+            label: referenceDate.label,
+          }}
+          onAssign={assignShift}
+          onEditDay={editDay}
+        />
+      </Section>
+      {overlapNotice !== null && <Notice message={overlapNotice} />}
+      {shiftEdit && (
+        <ShiftTypeEditor
+          title={shiftEdit.title}
+          description={shiftEdit.description}
+          initialShiftType={shiftEdit.initialShiftType}
+          findNotice={(shiftType) =>
+            findOverlapNotice(reduceCycle(state, shiftEdit.createAction(shiftType)).days)
+          }
+          onSave={(shiftType) => {
+            dispatch(shiftEdit.createAction(shiftType));
+            setEditTarget(null);
+          }}
+          onClose={() => setEditTarget(null)}
+        />
+      )}
+    </>
+  );
+}

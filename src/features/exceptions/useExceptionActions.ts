@@ -1,0 +1,62 @@
+import { useCallback, useRef } from 'react';
+
+import { useSubmit } from '../../components/useSubmit';
+import type { RotationException, Schedule } from '../../domain/types';
+import { findRotationErrors } from '../../domain/validation/rotationValidator';
+import type { Dialog } from '../../platform/services';
+import { useCommands, useServices, useSettings, useTodayInZone } from '../../store/plannerContext';
+import { isLeave } from './exceptionSummary';
+import { buildSaveQuestion, describeException } from './saveQuestion';
+
+/** Both actions ask first where needed, and resolve to true once the change is stored. */
+export function useExceptionActions({ profile, rotations }: Schedule) {
+  const { showDialog, showToast } = useServices();
+  const commands = useCommands();
+  const { hour24 } = useSettings();
+  const today = useTodayInZone(profile.timeZone);
+  const { submit, isSubmitting } = useSubmit();
+  // A double tap would otherwise queue a second native dialog.
+  const isAskingRef = useRef(false);
+
+  const askQuestion = useCallback(
+    async (dialog: Dialog<string>): Promise<boolean> => {
+      if (isAskingRef.current) return false;
+      isAskingRef.current = true;
+      const actionId = await showDialog(dialog);
+      isAskingRef.current = false;
+      return actionId !== null;
+    },
+    [showDialog],
+  );
+
+  async function saveException(exception: RotationException, successTitle: string) {
+    const [errorMessage] = Object.values(findRotationErrors(exception));
+    if (errorMessage !== undefined) {
+      // The invalid field shows the same message, but it may be off screen.
+      showToast({ kind: 'error', title: errorMessage });
+      return false;
+    }
+    const question = buildSaveQuestion(rotations, exception, { today, hour24 });
+    if (question && !(await askQuestion(question))) return false;
+    return submit(() => commands.saveRotation(exception), { successTitle });
+  }
+
+  const deleteException = useCallback(
+    async (exception: RotationException) => {
+      const noun = isLeave(exception) ? 'Leave' : 'Exception';
+      const isConfirmed = await askQuestion({
+        title: `Delete this ${noun.toLowerCase()}?`,
+        message: `${describeException(exception, { today, hour24 })}\n\nIts days go back to what they were without it.`,
+        actions: [{ id: 'delete', label: 'Delete', isDestructive: true }],
+      });
+      if (!isConfirmed) return false;
+      return submit(() => commands.deleteRotation(exception), {
+        successTitle: `${noun} deleted`,
+        failureTitle: 'Could not delete. Nothing was changed.',
+      });
+    },
+    [askQuestion, commands, submit, today, hour24],
+  );
+
+  return { saveException, deleteException, isSubmitting };
+}
