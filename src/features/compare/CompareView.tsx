@@ -1,0 +1,112 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useCallback, useMemo, useState } from 'react';
+
+import type { FreeWindow } from '../../domain/freeWindows';
+import { getLocalDate } from '../../domain/timeZones';
+import { useDeviceTimeZone, useNowUtc, useToday } from '../../store/plannerContext';
+import { IconButton } from '../../ui/IconButton';
+import { Notice } from '../../ui/Notice';
+import { Screen } from '../../ui/Screen';
+import { TabHeader } from '../../ui/TabHeader';
+import { buildComparison } from './buildComparison';
+import { CompareFilters } from './CompareFilters';
+import { CompareFooter } from './CompareFooter';
+import { findRangeError, getAdjacentRange } from './compareRange';
+import { ComparisonList } from './ComparisonList';
+import { ComparisonSummary } from './ComparisonSummary';
+import { describeKnownLimit, NoWindowsSummary } from './NoWindowsSummary';
+import { findSelectionError } from './profileSelection';
+import { SaveWindowModal } from './SaveWindowModal';
+import { summarizeWindows } from './summarizeWindows';
+import type { CompareInputs } from './useCompareInputs';
+import { WindowSheet } from './WindowSheet';
+
+const RANGE_STEPS = [
+  { direction: -1, icon: ChevronLeft, label: 'Earlier dates' },
+  { direction: 1, icon: ChevronRight, label: 'Later dates' },
+] as const;
+
+interface WindowOverlay {
+  kind: 'actions' | 'save';
+  freeWindow: FreeWindow;
+}
+
+export function CompareView({ inputs }: { inputs: CompareInputs }) {
+  const { schedules, request, setRange } = inputs;
+  const timeZone = useDeviceTimeZone();
+  const nowUtc = useNowUtc();
+  const today = useToday();
+  const [overlay, setOverlay] = useState<WindowOverlay | null>(null);
+  const openWindow = useCallback(
+    (freeWindow: FreeWindow) => setOverlay({ kind: 'actions', freeWindow }),
+    [],
+  );
+  const closeOverlay = () => setOverlay(null);
+
+  const inputError = findSelectionError(schedules.length) ?? findRangeError(request);
+  const comparison = useMemo(
+    () => (inputError === null ? buildComparison(schedules, request, timeZone) : null),
+    [inputError, schedules, request, timeZone],
+  );
+  const summary = comparison && summarizeWindows(comparison.windows, nowUtc);
+
+  const header = (
+    <TabHeader title="Compare">
+      {RANGE_STEPS.map(({ direction, icon, label }) => {
+        const adjacentRange = getAdjacentRange(request, direction);
+        return (
+          <IconButton
+            key={label}
+            icon={icon}
+            label={label}
+            isDisabled={adjacentRange === null}
+            onPress={() => adjacentRange && setRange(adjacentRange)}
+          />
+        );
+      })}
+    </TabHeader>
+  );
+
+  return (
+    <Screen
+      isInTabs
+      isScrollable={false}
+      header={header}
+      footer={<CompareFooter comparison={comparison} />}
+    >
+      <ComparisonList
+        comparison={comparison}
+        headlineDate={summary && getLocalDate(summary.longestWindow.startUtc, timeZone)}
+        onWindowPress={openWindow}
+      >
+        <CompareFilters inputs={inputs} />
+        {inputError !== null && <Notice message={inputError} />}
+        {summary && (
+          <ComparisonSummary summary={summary} timeZone={timeZone} onWindowPress={openWindow} />
+        )}
+        {summary && comparison.knownLimit && (
+          <Notice message={describeKnownLimit(comparison.knownLimit, today)} />
+        )}
+        {comparison && !summary && (
+          <NoWindowsSummary comparison={comparison} onRangeChange={setRange} />
+        )}
+      </ComparisonList>
+      {comparison && overlay?.kind === 'actions' && (
+        <WindowSheet
+          comparison={comparison}
+          freeWindow={overlay.freeWindow}
+          onSavePress={() => setOverlay({ ...overlay, kind: 'save' })}
+          onClose={closeOverlay}
+        />
+      )}
+      {comparison && overlay?.kind === 'save' && (
+        <SaveWindowModal
+          comparison={comparison}
+          freeWindow={overlay.freeWindow}
+          onClose={closeOverlay}
+        />
+      )}
+    </Screen>
+  );
+}

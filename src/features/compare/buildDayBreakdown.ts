@@ -1,0 +1,111 @@
+import { match } from 'ts-pattern';
+
+import { listBusyIntervals, type BusyInterval } from '../../domain/busyIntervals';
+import {
+  compareByStart,
+  getDurationMin,
+  mergeIntervals,
+  subtractIntervals,
+  clipIntervals,
+} from '../../domain/intervals';
+import { getSegmentLabel } from '../../domain/segments';
+import { formatDuration, formatInstantTime, formatInterval } from '../../domain/timeFormat';
+import { buildBusySpans, type TimelineSpan } from '../../domain/timeline';
+import type { Interval, Profile } from '../../domain/types';
+import type { Comparison, ComparisonDay } from './buildComparison';
+
+export interface Activity {
+  kind: BusyInterval['kind'];
+  /** "Night until 07:00". */
+  text: string;
+}
+
+export interface ProfileBreakdown {
+  profile: Profile;
+  spans: TimelineSpan[];
+  /** Ordered by start. */
+  activities: Activity[];
+}
+
+export interface DayBreakdown {
+  profiles: ProfileBreakdown[];
+  /** Why the day has no window. Null when it has one. */
+  reason: string | null;
+}
+
+function isSleep({ kind }: BusyInterval): boolean {
+  return kind === 'sleep' || kind === 'recoverySleep';
+}
+
+/** Joins sleep with recovery sleep, and removes the sleep that other busy time displaces. */
+function resolveSleep(intervals: readonly BusyInterval[]): BusyInterval[] {
+  const wakingIntervals = intervals.filter((interval) => !isSleep(interval));
+  const sleepIntervals = mergeIntervals(intervals.filter(isSleep))
+    .flatMap((sleep) => subtractIntervals(sleep, wakingIntervals))
+    .map((sleep): BusyInterval => ({ ...sleep, kind: 'sleep' }));
+  return [...sleepIntervals, ...wakingIntervals];
+}
+
+function getActivityName(interval: BusyInterval): string {
+  return match(interval)
+    .with({ kind: 'sleep' }, { kind: 'recoverySleep' }, () => 'Sleep')
+    .with({ kind: 'travel' }, () => 'Travel')
+    .with({ kind: 'work' }, ({ shift }) => getSegmentLabel(shift.segment))
+    .with({ kind: 'commitment' }, ({ commitment }) => commitment.title)
+    .exhaustive();
+}
+
+/** `part` lies within `day`. */
+function formatExtent(part: Interval, day: Interval, timeZone: string, hour24: boolean): string {
+  const isAtStart = part.startUtc === day.startUtc;
+  const isAtEnd = part.endUtc === day.endUtc;
+  if (isAtStart && isAtEnd) return 'all day';
+  if (isAtStart) return `until ${formatInstantTime(part.endUtc, timeZone, hour24)}`;
+  if (isAtEnd) return `from ${formatInstantTime(part.startUtc, timeZone, hour24)}`;
+  return formatInterval(part, timeZone, hour24);
+}
+
+function describeMissingWindow(
+  gaps: readonly Interval[],
+  { request, timeZone }: Comparison,
+  hour24: boolean,
+): string {
+  if (gaps.length === 0) return 'There is no moment when everyone is free.';
+  const longestGap = gaps.reduce((best, gap) =>
+    getDurationMin(gap) > getDurationMin(best) ? gap : best,
+  );
+  const times = formatInterval(longestGap, timeZone, hour24);
+  return getDurationMin(longestGap) < request.minMinutes
+    ? `The longest gap, ${times}, is shorter than ${formatDuration(request.minMinutes)}.`
+    : `Everyone is free ${times}, but that does not fit the hours you picked.`;
+}
+
+/** Returns what keeps each person busy on `day`, in the device zone. */
+export function buildDayBreakdown(
+  comparison: Comparison,
+  day: ComparisonDay,
+  hour24: boolean,
+): DayBreakdown {
+  const { interval: bounds } = day;
+  const busyProfiles = comparison.schedules.map((schedule) => ({
+    profile: schedule.profile,
+    intervals: clipIntervals(resolveSleep(listBusyIntervals(schedule, bounds)), bounds),
+  }));
+  const gaps = subtractIntervals(
+    { startUtc: bounds.startUtc, endUtc: day.unknownFromUtc ?? bounds.endUtc },
+    busyProfiles.flatMap(({ intervals }) => intervals),
+  );
+  const describeActivity = (part: BusyInterval): Activity => ({
+    kind: part.kind,
+    text: `${getActivityName(part)} ${formatExtent(part, bounds, comparison.timeZone, hour24)}`,
+  });
+
+  return {
+    profiles: busyProfiles.map(({ profile, intervals }) => ({
+      profile,
+      spans: buildBusySpans(intervals, bounds),
+      activities: [...intervals].sort(compareByStart).map(describeActivity),
+    })),
+    reason: day.parts.length === 0 ? describeMissingWindow(gaps, comparison, hour24) : null,
+  };
+}
