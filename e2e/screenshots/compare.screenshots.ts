@@ -105,7 +105,7 @@ defineScreenState('compare-too-many-profiles', {
   async steps(page) {
     await openCompare(page);
     await page.getByRole('checkbox', { name: 'Crew 5' }).click();
-    await expect(page.getByText(/no more than 4/)).toBeVisible();
+    await expect(page.getByText('Pick up to 4 profiles')).toBeVisible();
   },
 });
 

@@ -1,6 +1,5 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Clock from 'lucide-react-native/icons/clock';
-import SunMoon from 'lucide-react-native/icons/sun-moon';
 import { useState } from 'react';
 import { View } from 'react-native';
 
@@ -61,7 +60,6 @@ export function CompareFilters({ inputs }: { inputs: CompareInputs }) {
           onPress={() => setOpenSheet('length')}
         />
         <Chip
-          icon={SunMoon}
           label={hoursText}
           accessibilityLabel={`Hours of day, ${hoursText}`}
           swatch={swatch}

@@ -1,10 +1,14 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Users from 'lucide-react-native/icons/users';
 import { useCallback, useMemo, useState } from 'react';
 
 import type { FreeWindow } from '../../domain/freeWindows';
 import { getLocalDate } from '../../domain/timeZones';
 import { useDeviceTimeZone, useNowUtc, useToday } from '../../store/plannerContext';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
 import { IconButton } from '../../ui/IconButton';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
@@ -12,7 +16,7 @@ import { TabHeader } from '../../ui/TabHeader';
 import { buildComparison } from './buildComparison';
 import { CompareFilters } from './CompareFilters';
 import { CompareFooter } from './CompareFooter';
-import { findRangeError, getAdjacentRange } from './compareRange';
+import { findRangeError, getAdjacentRange, WEEK_PRESET } from './compareRange';
 import { ComparisonList } from './ComparisonList';
 import { ComparisonSummary } from './ComparisonSummary';
 import { describeKnownLimit, NoWindowsSummary } from './NoWindowsSummary';
@@ -44,10 +48,12 @@ export function CompareView({ inputs }: { inputs: CompareInputs }) {
   );
   const closeOverlay = () => setOverlay(null);
 
-  const inputError = findSelectionError(schedules.length) ?? findRangeError(request);
+  const selectionError = findSelectionError(schedules.length);
+  const rangeError = findRangeError(request);
+  const isValid = selectionError === null && rangeError === null;
   const comparison = useMemo(
-    () => (inputError === null ? buildComparison(schedules, request, timeZone) : null),
-    [inputError, schedules, request, timeZone],
+    () => (isValid ? buildComparison(schedules, request, timeZone) : null),
+    [isValid, schedules, request, timeZone],
   );
   const summary = comparison && summarizeWindows(comparison.windows, nowUtc);
 
@@ -81,7 +87,22 @@ export function CompareView({ inputs }: { inputs: CompareInputs }) {
         onWindowPress={openWindow}
       >
         <CompareFilters inputs={inputs} />
-        {inputError !== null && <Notice message={inputError} />}
+        {selectionError !== null && (
+          <EmptyState
+            icon={Users}
+            title={selectionError}
+            message={`You have picked ${schedules.length}. Tap a name above to add or remove someone.`}
+          />
+        )}
+        {rangeError !== null && (
+          <EmptyState icon={CalendarDays} title="Check the dates" message={rangeError}>
+            <Button
+              variant="secondary"
+              label="Show the next 7 days"
+              onPress={() => setRange(WEEK_PRESET.getRange(today))}
+            />
+          </EmptyState>
+        )}
         {summary && (
           <ComparisonSummary summary={summary} timeZone={timeZone} onWindowPress={openWindow} />
         )}

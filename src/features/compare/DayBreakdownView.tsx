@@ -20,17 +20,20 @@ const LEGEND_ENTRIES: readonly { kind: TimelineSpan['kind']; label: string }[] =
 
 function ProfileTimeline({ profile, spans, activities }: ProfileBreakdown) {
   // Travel times would double the caption of a split shift, so only the label lists them.
-  const caption = activities.filter(({ kind }) => kind !== 'travel').map(({ text }) => text);
+  const captionItems = activities.filter(({ kind }) => kind !== 'travel');
   const label = `${profile.name}: ${activities.map(({ text }) => text).join(', ')}`;
   return (
     <View accessible role="img" aria-label={label} style={styles.profile}>
-      <Text variant="caption" color="secondaryText">
-        <Text variant="caption" weight="semibold">
+      <View style={styles.caption}>
+        <Text variant="caption" weight="semibold" style={styles.captionItem}>
           {profile.name}
-          {'  '}
         </Text>
-        {caption.join(' · ')}
-      </Text>
+        {captionItems.map(({ text }, index) => (
+          <Text key={index} variant="caption" color="secondaryText" style={styles.captionItem}>
+            {index < captionItems.length - 1 ? `${text},` : text}
+          </Text>
+        ))}
+      </View>
       <DayTimeline spans={spans} height={10} shiftColor={profile.color} />
     </View>
   );
@@ -96,9 +99,11 @@ export function DayBreakdownView({
 }
 
 const styles = StyleSheet.create({
-  breakdown: { gap: 8, paddingTop: 4, paddingBottom: 4 },
+  breakdown: { gap: 10, paddingTop: 4, paddingBottom: 4 },
   profile: { gap: 4 },
-  axis: { marginTop: -4 },
+  caption: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
+  captionItem: { flexShrink: 1 },
+  axis: { marginTop: -6 },
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12, rowGap: 4 },
   legendEntry: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   swatches: { flexDirection: 'row', overflow: 'hidden', borderRadius: RADII.round },

@@ -48,7 +48,7 @@ export function WindowRow({ comparison, part, hasEnded, onPress }: WindowRowProp
       onPress={onPress}
       style={styles.row}
     >
-      <View style={styles.texts}>
+      <View style={styles.firstLine}>
         <View style={styles.headline}>
           <Text
             variant="large"
@@ -62,28 +62,22 @@ export function WindowRow({ comparison, part, hasEnded, onPress }: WindowRowProp
             {detail}
           </Text>
         </View>
-        {localTimes.map((localTime) => (
-          <Text key={localTime} variant="caption" color="secondaryText">
-            {localTime}
-          </Text>
-        ))}
+        <Icon glyph={ChevronRight} size={18} />
       </View>
-      <Icon glyph={ChevronRight} size={18} />
+      {localTimes.map((localTime) => (
+        <Text key={localTime} variant="caption" color="secondaryText">
+          {localTime}
+        </Text>
+      ))}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: MIN_TOUCH_SIZE,
-    marginRight: -4,
-    paddingVertical: 4,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 4,
-  },
-  texts: { flex: 1 },
+  row: { minHeight: MIN_TOUCH_SIZE, paddingVertical: 6, justifyContent: 'center' },
+  firstLine: { marginRight: -4, flexDirection: 'row', alignItems: 'center', gap: 4 },
   headline: {
+    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

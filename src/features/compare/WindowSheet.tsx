@@ -63,7 +63,7 @@ export function WindowSheet({ comparison, freeWindow, onSavePress, onClose }: Wi
         <Row
           leading={<IconTile glyph={CalendarArrowUp} swatch={swatch} />}
           title="Share as calendar event"
-          subtitle="An ICS file for any calendar app"
+          subtitle="For any calendar app"
           onPress={() => shareWindowIcs(comparison, freeWindow)}
         />
         <Row

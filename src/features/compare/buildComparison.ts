@@ -1,3 +1,4 @@
+import { addDays } from '../../domain/dates';
 import {
   findFreeWindows,
   findKnownLimit,
@@ -5,8 +6,8 @@ import {
   type FreeWindowRequest,
   type KnownLimit,
 } from '../../domain/freeWindows';
-import { getRangeInterval } from '../../domain/timeZones';
-import type { Schedule } from '../../domain/types';
+import { getLocalDate, getRangeInterval } from '../../domain/timeZones';
+import type { LocalDate, Schedule } from '../../domain/types';
 import { splitWindowsByDay, type WindowDay } from '../../domain/windowDays';
 import { describeClockChanges } from './zoneDescriptions';
 
@@ -54,4 +55,9 @@ export function buildComparison(
     days,
     knownLimit: isCutShort ? knownLimit : null,
   };
+}
+
+/** Returns the last date in the device zone that is known to its end, or null without a limit. */
+export function getLastFullyKnownDate({ knownLimit, timeZone }: Comparison): LocalDate | null {
+  return knownLimit && addDays(getLocalDate(knownLimit.endUtc, timeZone), -1);
 }

@@ -76,7 +76,7 @@ function describeMissingWindow(
   );
   const times = formatInterval(longestGap, timeZone, hour24);
   return getDurationMin(longestGap) < request.minMinutes
-    ? `The longest gap, ${times}, is shorter than ${formatDuration(request.minMinutes)}.`
+    ? `The longest gap, ${times}, is under ${formatDuration(request.minMinutes)}.`
     : `Everyone is free ${times}, but that does not fit the hours you picked.`;
 }
 

@@ -17,7 +17,8 @@ export function selectSchedules(
 }
 
 export function findSelectionError(selectedCount: number): string | null {
-  if (selectedCount < MIN_COMPARED_PROFILES) return 'Pick at least 2 profiles to compare';
-  if (selectedCount > MAX_COMPARED_PROFILES) return 'Pick no more than 4 profiles to compare';
+  if (selectedCount < MIN_COMPARED_PROFILES)
+    return `Pick at least ${MIN_COMPARED_PROFILES} profiles`;
+  if (selectedCount > MAX_COMPARED_PROFILES) return `Pick up to ${MAX_COMPARED_PROFILES} profiles`;
   return null;
 }

@@ -9,7 +9,7 @@ import { createAvailabilityFileName, createWindowFileName } from '../../export/f
 import { getPageLayout } from '../../export/pageLayout';
 import { buildWindowIcs } from '../../export/windowIcs';
 import { useServices, useSettings } from '../../store/plannerContext';
-import type { Comparison } from './buildComparison';
+import { getLastFullyKnownDate, type Comparison } from './buildComparison';
 
 /** Every action passes its builder an `Availability` and nothing else of the schedules. */
 export function useAvailabilitySharing() {
@@ -25,7 +25,7 @@ export function useAvailabilitySharing() {
       range: comparison.request,
       timeZone: comparison.timeZone,
       hour24,
-      lastKnownDate: comparison.knownLimit?.lastKnownDate,
+      lastKnownDate: getLastFullyKnownDate(comparison),
     });
   }
 
