@@ -1,24 +1,22 @@
+import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import CalendarSync from 'lucide-react-native/icons/calendar-sync';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Plus from 'lucide-react-native/icons/plus';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
 import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { PastToggle } from '../../components/PastToggle';
+import { RecoverySleepPrompt } from '../../components/RecoverySleepPrompt';
 import type { RotationException, Schedule } from '../../domain/types';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useSchedule, useSettings, useTodayInZone } from '../../store/plannerContext';
-import { MIN_TOUCH_SIZE, SCREEN_MARGIN } from '../../theme/metrics';
+import { SCREEN_MARGIN } from '../../theme/metrics';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
-import { Icon } from '../../ui/Icon';
 import { ModalHeader } from '../../ui/ModalHeader';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
-import { Text } from '../../ui/Text';
-import { Touchable } from '../../ui/Touchable';
 import { ExceptionRow } from './ExceptionRow';
 import { isLeave } from './exceptionSummary';
 import { partitionExceptions } from './partitionExceptions';
@@ -26,23 +24,6 @@ import { useExceptionActions } from './useExceptionActions';
 
 type ScreenProps = StackScreenProps<'Exceptions'>;
 type ListItem = RotationException | 'pastToggle';
-
-interface PastToggleProps {
-  pastCount: number;
-  isExpanded: boolean;
-  onPress(): void;
-}
-
-function PastToggle({ pastCount, isExpanded, onPress }: PastToggleProps) {
-  return (
-    <Touchable aria-expanded={isExpanded} onPress={onPress} style={styles.pastToggle}>
-      <Text weight="semibold" color="accent">
-        Past ({pastCount})
-      </Text>
-      <Icon glyph={isExpanded ? ChevronUp : ChevronDown} color="accent" size={18} />
-    </Touchable>
-  );
-}
 
 function ExceptionList({ schedule, navigation }: ScreenProps & { schedule: Schedule }) {
   const { profile, rotations } = schedule;
@@ -143,18 +124,18 @@ function ExceptionList({ schedule, navigation }: ScreenProps & { schedule: Sched
 
 export function ExceptionsScreen(props: ScreenProps) {
   const schedule = useSchedule(props.route.params.profileId);
-  return schedule ? <ExceptionList {...props} schedule={schedule} /> : null;
+  const isFocused = useIsFocused();
+  if (!schedule) return null;
+  return (
+    <>
+      <ExceptionList {...props} schedule={schedule} />
+      <RecoverySleepPrompt profileId={schedule.profile.id} isVisible={isFocused} />
+    </>
+  );
 }
 
 const styles = StyleSheet.create({
   listHeader: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: 8 },
-  pastToggle: {
-    minHeight: MIN_TOUCH_SIZE,
-    paddingHorizontal: SCREEN_MARGIN + 4,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 4,
-  },
   addButtons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   addButton: { flexGrow: 1 },
 });
