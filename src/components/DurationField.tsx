@@ -1,8 +1,9 @@
 import { useState } from 'react';
 
+import { formatOptionalDuration } from '../domain/timeFormat';
 import { Touchable } from '../ui/Touchable';
 import { ValuePill } from '../ui/ValuePill';
-import { DurationSheet, formatOptionalDuration, type DurationOptions } from './DurationSheet';
+import { DurationSheet, type DurationOptions } from './DurationSheet';
 
 interface DurationFieldProps extends DurationOptions {
   label: string;

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { formatDuration } from '../domain/timeFormat';
+import { formatOptionalDuration } from '../domain/timeFormat';
 import { Button } from '../ui/Button';
 import { ListCard } from '../ui/Card';
 import { Chip, ChipGroup } from '../ui/Chip';
@@ -23,10 +23,6 @@ interface DurationSheetProps extends DurationOptions {
   isBusy?: boolean;
   onConfirm(durationMin: number): void;
   onClose(): void;
-}
-
-export function formatOptionalDuration(durationMin: number): string {
-  return durationMin === 0 ? 'None' : formatDuration(durationMin);
 }
 
 export function DurationSheet(props: DurationSheetProps) {

@@ -73,6 +73,11 @@ export function formatDuration(durationMin: number): string {
   return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
 }
 
+/** As `formatDuration`, but "None" for 0. */
+export function formatOptionalDuration(durationMin: number): string {
+  return durationMin === 0 ? 'None' : formatDuration(durationMin);
+}
+
 /** "42 h" or "33.6 h". */
 export function formatDecimalHours(durationMin: number): string {
   return `${Math.round(durationMin / 6) / 10} h`;

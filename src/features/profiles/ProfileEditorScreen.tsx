@@ -1,4 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
+import Send from 'lucide-react-native/icons/send';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
 
 import { RecoverySleepPrompt } from '../../components/RecoverySleepPrompt';
 import { useEditorExit } from '../../components/useEditorExit';
@@ -10,6 +13,7 @@ import { Screen } from '../../ui/Screen';
 import { ProfileIdentityCard } from './ProfileIdentityCard';
 import { ProfileRoutineFields } from './ProfileRoutineFields';
 import { ScheduleLinks } from './ScheduleLinks';
+import { SendProfileSheet } from './SendProfileSheet';
 import { useDeleteProfile } from './useDeleteProfile';
 import { useProfileForm } from './useProfileForm';
 
@@ -20,6 +24,7 @@ export function ProfileEditorScreen({ navigation, route }: StackScreenProps<'Pro
   const form = useProfileForm(profileId, draftRotation);
   const exitEditor = useEditorExit(form.hasUnsavedChanges);
   const deleteProfile = useDeleteProfile();
+  const [isSendSheetOpen, setIsSendSheetOpen] = useState(false);
   const { profile, storedSchedule, errors, changeFields } = form;
   const isNew = profileId === undefined;
 
@@ -34,28 +39,34 @@ export function ProfileEditorScreen({ navigation, route }: StackScreenProps<'Pro
     );
   }
 
+  /** Resolves to true when the user agrees and the save succeeds. */
+  async function requestSave(message: string): Promise<boolean> {
+    if (!form.validateProfile()) return false;
+    const actionId = await showDialog({
+      title: 'Save this profile first?',
+      message,
+      actions: [{ id: 'save', label: 'Save and continue' }],
+    });
+    return actionId === 'save' && form.saveProfile();
+  }
+
   /** Exceptions and commitments are stored as they are entered, so their profile must exist. */
   async function openList(routeName: 'Exceptions' | 'Commitments') {
     if (isNew) {
-      if (!form.validateProfile()) return;
-      const actionId = await showDialog({
-        title: 'Save this profile first?',
-        message: `${routeName} belong to a saved profile. You can still change it afterwards.`,
-        actions: [{ id: 'save', label: 'Save and continue' }],
-      });
-      if (actionId === null || !(await form.saveProfile())) return;
+      const message = `${routeName} belong to a saved profile. You can still change it afterwards.`;
+      if (!(await requestSave(message))) return;
       navigation.setParams({ profileId: profile.id, draftRotation: undefined });
     }
     navigation.navigate(routeName, { profileId: profile.id });
   }
 
-  if (!isNew && !storedSchedule) {
-    return (
-      <Screen header={<ModalHeader title="Edit profile" onClose={() => exitEditor()} />}>
-        {null}
-      </Screen>
-    );
+  async function openSendSheet() {
+    if (form.hasUnsavedChanges && !(await requestSave('The file holds only what is saved.')))
+      return;
+    setIsSendSheetOpen(true);
   }
+
+  if (!isNew && !storedSchedule) return null;
 
   return (
     <Screen
@@ -85,15 +96,25 @@ export function ProfileEditorScreen({ navigation, route }: StackScreenProps<'Pro
       {storedSchedule && (
         <>
           <Button
+            variant="secondary"
+            icon={Send}
+            label="Send this profile"
+            onPress={openSendSheet}
+          />
+          <Button
+            icon={Trash}
             label="Delete profile"
             variant="danger"
             onPress={async () => {
               if (await deleteProfile(storedSchedule)) exitEditor();
             }}
           />
+          {isSendSheetOpen && (
+            <SendProfileSheet schedule={storedSchedule} onClose={() => setIsSendSheetOpen(false)} />
+          )}
           <RecoverySleepPrompt
             profileId={profile.id}
-            isVisible={isFocused && profile.recoverySleepMin === null}
+            isVisible={isFocused && !isSendSheetOpen && profile.recoverySleepMin === null}
           />
         </>
       )}

@@ -1,3 +1,4 @@
+import Download from 'lucide-react-native/icons/download';
 import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
 
@@ -10,11 +11,22 @@ import { Screen } from '../../ui/Screen';
 import { TabHeader } from '../../ui/TabHeader';
 import { Text } from '../../ui/Text';
 import { ProfileList } from './ProfileList';
+import { useProfileImport } from './useProfileImport';
 
 export function ProfilesScreen() {
   const navigation = useStackNavigation();
   const schedules = useSchedules();
   const openNewProfile = () => navigation.navigate('ProfileEditor');
+  const { startImport, isPicking, importPreview } = useProfileImport();
+  const importButton = (
+    <Button
+      variant="secondary"
+      icon={Download}
+      label="Import a profile"
+      isBusy={isPicking}
+      onPress={startImport}
+    />
+  );
 
   return (
     <Screen
@@ -33,6 +45,7 @@ export function ProfilesScreen() {
           message="A profile holds one person’s shifts, sleep and commitments. Start with your own."
         >
           <Button label="Create profile" onPress={openNewProfile} />
+          {importButton}
         </EmptyState>
       ) : (
         <ProfileList schedules={schedules}>
@@ -41,8 +54,10 @@ export function ProfilesScreen() {
               ? 'Add a partner or a friend to see when you are both free.'
               : 'Drag to reorder. Swipe left to delete.'}
           </Text>
+          {importButton}
         </ProfileList>
       )}
+      {importPreview}
     </Screen>
   );
 }

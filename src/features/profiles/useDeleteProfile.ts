@@ -1,17 +1,15 @@
 import { useCallback } from 'react';
 
-import { useSubmit } from '../../components/useSubmit';
-import { isException } from '../../domain/rotations';
+import { DELETE_FAILURE_TITLE, useSubmit } from '../../components/useSubmit';
 import { formatCount, formatList } from '../../domain/textFormat';
 import type { Schedule } from '../../domain/types';
 import { useCommands, useServices } from '../../store/plannerContext';
+import { listScheduleCounts } from './listScheduleCounts';
 
-function describeDeletion({ rotations, commitments, notes }: Schedule): string {
+function describeDeletion(schedule: Schedule): string {
   const counts = formatList([
-    formatCount(rotations.flatMap(({ segments }) => segments).length, 'shift'),
-    formatCount(rotations.filter(isException).length, 'exception'),
-    formatCount(commitments.length, 'commitment'),
-    formatCount(notes.length, 'note'),
+    ...listScheduleCounts(schedule),
+    formatCount(schedule.notes.length, 'note'),
   ]);
   return `This also removes ${counts}. It cannot be undone.`;
 }
@@ -32,7 +30,7 @@ export function useDeleteProfile(): (schedule: Schedule) => Promise<boolean> {
       if (actionId === null) return false;
       return submit(() => deleteProfile(schedule.profile.id), {
         successTitle: 'Profile deleted',
-        failureTitle: 'Could not delete. Nothing was changed.',
+        failureTitle: DELETE_FAILURE_TITLE,
       });
     },
     [showDialog, deleteProfile, submit],

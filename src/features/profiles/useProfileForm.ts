@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { useSubmit } from '../../components/useSubmit';
+import { INVALID_FORM_TITLE, useSubmit } from '../../components/useSubmit';
 import { createProfile } from '../../domain/profiles';
 import type { Profile, Rotation } from '../../domain/types';
 import { hasErrors } from '../../domain/validation/createValidator';
@@ -47,8 +47,7 @@ export function useProfileForm(profileId: string | undefined, draftRotation: Rot
   /** Shows the errors from now on, and returns true when there are none. */
   function validateProfile(): boolean {
     setIsValidated(true);
-    // The invalid field can be scrolled out of view.
-    if (hasErrors(errors)) services.showToast({ kind: 'error', title: 'Check the marked field' });
+    if (hasErrors(errors)) services.showToast({ kind: 'error', title: INVALID_FORM_TITLE });
     return !hasErrors(errors);
   }
 
