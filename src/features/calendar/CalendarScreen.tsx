@@ -39,13 +39,15 @@ function MonthView({ navigation, route }: TabScreenProps<'Calendar'>) {
   const [pendingRoute, setPendingRoute] = useState<ProfileRoute | null>(null);
   const shownSchedules = useMemo(() => (schedule ? [schedule] : schedules), [schedule, schedules]);
   const cells = useMonthGrid(shownSchedules, month);
-  const swipe = useMonthSwipe(month, setMonth);
+  const { gesture, animatedStyle, isSwiping } = useMonthSwipe(month, setMonth);
   const profileId = schedule?.profile.id ?? null;
   const hasShifts = schedule?.rotations.some(({ segments }) => segments.length > 0);
 
   const openDay = useCallback(
-    (date: LocalDate) => navigation.navigate('DayDetail', { profileId, date }),
-    [navigation, profileId],
+    (date: LocalDate) => {
+      if (!isSwiping()) navigation.navigate('DayDetail', { profileId, date });
+    },
+    [navigation, profileId, isSwiping],
   );
 
   function openProfileRoute(name: ProfileRoute, id: string | null) {
@@ -84,8 +86,8 @@ function MonthView({ navigation, route }: TabScreenProps<'Calendar'>) {
           {schedule && !hasShifts && <NoShiftsCard profileId={schedule.profile.id} month={month} />}
         </View>
         <WeekdayHeader />
-        <Animated.View style={[styles.content, swipe.animatedStyle]}>
-          <MonthGrid cells={cells} today={today} gesture={swipe.gesture} onPressDate={openDay} />
+        <Animated.View style={[styles.content, animatedStyle]}>
+          <MonthGrid cells={cells} today={today} gesture={gesture} onPressDate={openDay} />
         </Animated.View>
         <GridCaption schedules={shownSchedules} cells={cells} />
         <View style={[styles.inset, styles.card]}>

@@ -45,8 +45,10 @@ function YearContent({ schedule, year, onOpenMonth }: YearContentProps) {
 
   return (
     <>
-      <TotalsCard totals={totals} periodLabel={String(year)} />
-      <View style={styles.months}>
+      <View style={styles.fullWidth}>
+        <TotalsCard totals={totals} periodLabel={String(year)} />
+      </View>
+      <View style={[styles.fullWidth, styles.months]}>
         {months.map((gridMonth, monthIndex) => (
           <MiniMonth
             key={monthIndex}
@@ -113,8 +115,8 @@ export function YearScreen({ navigation, route }: StackScreenProps<'Year'>) {
 const styles = StyleSheet.create({
   title: { flexDirection: 'row', alignItems: 'baseline', gap: 8 },
   name: { flexShrink: 1 },
+  fullWidth: { marginHorizontal: GRID_MARGIN - SCREEN_MARGIN },
   months: {
-    marginHorizontal: GRID_MARGIN - SCREEN_MARGIN,
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',

@@ -1,3 +1,4 @@
+import { createSegment } from '../../components/cycle/shiftForm';
 import { getMonthRange } from '../../domain/dates';
 import { hasRepeatingShifts, listRotationDays } from '../../domain/rotations';
 import {
@@ -6,17 +7,13 @@ import {
   listDistinctShiftTypes,
   listShiftTypes,
 } from '../../domain/shiftTypes';
-import type { LocalTime, Rotation, ShiftType, YearMonth } from '../../domain/types';
-
-function createShiftType(label: string, start: LocalTime, end: LocalTime): ShiftType {
-  return [{ label, start, end, overnight: end <= start, color: null }];
-}
+import type { Rotation, ShiftType, YearMonth } from '../../domain/types';
 
 const TYPICAL_SHIFT_TYPES: readonly ShiftType[] = [
-  createShiftType('Day', '07:00', '19:00'),
-  createShiftType('Night', '19:00', '07:00'),
-  createShiftType('Early', '06:00', '14:00'),
-  createShiftType('Late', '14:00', '22:00'),
+  [createSegment('07:00', '19:00', 'Day')],
+  [createSegment('19:00', '07:00', 'Night')],
+  [createSegment('06:00', '14:00', 'Early')],
+  [createSegment('14:00', '22:00', 'Late')],
 ];
 
 /**

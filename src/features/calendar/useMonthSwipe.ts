@@ -1,6 +1,7 @@
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import {
+  ReduceMotion,
   useAnimatedStyle,
   useSharedValue,
   withSequence,
@@ -17,10 +18,14 @@ const ENTRY_OFFSET = 48;
 /** A flick counts for the distance that it would travel in this time. */
 const FLICK_SECONDS = 0.1;
 const ANIMATION = { duration: 180 };
+/** Outlasts the release that ends a swipe, so that it is not also taken for a tap. */
+const RELEASE_TIMING = { duration: 100, reduceMotion: ReduceMotion.Never };
 
 /** Returns a horizontal pan that changes the month, and the style that moves the grid with it. */
 export function useMonthSwipe(month: YearMonth, onChange: (month: YearMonth) => void) {
   const offsetX = useSharedValue(0);
+  const activity = useSharedValue(0);
+  const isSwiping = useCallback(() => activity.get() > 0, [activity]);
   const animatedStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX.get() }] }));
 
   const gesture = useMemo(() => {
@@ -29,8 +34,10 @@ export function useMonthSwipe(month: YearMonth, onChange: (month: YearMonth) => 
     return Gesture.Pan()
       .activeOffsetX([-12, 12])
       .failOffsetY([-16, 16])
+      .onStart(() => activity.set(1))
       .onUpdate(({ translationX }) => offsetX.set(translationX))
       .onEnd(({ translationX, velocityX }, isCompleted) => {
+        activity.set(withTiming(0, RELEASE_TIMING));
         const distance = translationX + velocityX * FLICK_SECONDS;
         const targetMonth = distance < 0 ? nextMonth : previousMonth;
         if (!isCompleted || targetMonth === null || Math.abs(distance) < SWIPE_THRESHOLD) {
@@ -43,7 +50,7 @@ export function useMonthSwipe(month: YearMonth, onChange: (month: YearMonth) => 
           withSequence(withTiming(entryOffset, { duration: 0 }), withTiming(0, ANIMATION)),
         );
       });
-  }, [month, onChange, offsetX]);
+  }, [month, onChange, offsetX, activity]);
 
-  return { gesture, animatedStyle };
+  return { gesture, animatedStyle, isSwiping };
 }
