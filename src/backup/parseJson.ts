@@ -14,13 +14,14 @@ const [QUOTE, BACKSLASH, OPEN_BRACKET, CLOSE_BRACKET, OPEN_BRACE, CLOSE_BRACE] =
  * empty containers. This scan stops at the first limit and leaves syntax errors to the parser.
  */
 function exceedsStructureLimits(bytes: Uint8Array): boolean {
+  const byteCount = bytes.length;
   let depth = 0;
   let containerCount = 0;
-  for (let index = 0; index < bytes.length; index += 1) {
+  for (let index = 0; index < byteCount; index += 1) {
     const byte = bytes[index];
     if (byte === QUOTE) {
       index += 1;
-      while (index < bytes.length && bytes[index] !== QUOTE) {
+      while (index < byteCount && bytes[index] !== QUOTE) {
         index += bytes[index] === BACKSLASH ? 2 : 1;
       }
     } else if (byte === OPEN_BRACKET || byte === OPEN_BRACE) {

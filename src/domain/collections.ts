@@ -27,9 +27,10 @@ export function upsertById<Item extends { id: string }>(
   items: readonly Item[],
   item: Item,
 ): Item[] {
-  return items.some(({ id }) => id === item.id)
-    ? items.map((existing) => (existing.id === item.id ? item : existing))
-    : [...items, item];
+  const index = items.findIndex(({ id }) => id === item.id);
+  const result = items.slice();
+  result[index === -1 ? items.length : index] = item;
+  return result;
 }
 
 export function removeById<Item extends { id: string }>(

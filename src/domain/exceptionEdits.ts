@@ -1,4 +1,4 @@
-import { upsertById } from './collections';
+import { removeById, upsertById } from './collections';
 import { addDays } from './dates';
 import {
   comparePrecedence,
@@ -6,6 +6,7 @@ import {
   getRotationDay,
   hasRepeatingShifts,
   isTemporaryException,
+  listCandidateRotations,
   listTemporaryExceptions,
 } from './rotations';
 import { copyRotation, isSameShiftType, replaceCycleDays } from './shiftTypes';
@@ -119,23 +120,23 @@ export function assignShift(
   generateId: IdGenerator,
 ): Schedule {
   const range = { from: date, to: date };
-  const existing = listTemporaryExceptions(schedule.rotations, range).find(
-    ({ effectiveFrom, effectiveUntil }) => effectiveFrom === effectiveUntil,
+  const { rotations } = schedule;
+  const candidates = listCandidateRotations(rotations, range);
+  const existing = candidates.find(
+    ({ effectiveFrom, effectiveUntil }) => effectiveFrom === date && effectiveUntil === date,
   );
-  const others = existing
-    ? schedule.rotations.filter((rotation) => rotation !== existing)
-    : schedule.rotations;
-  const underlyingDay = getRotationDay(others, date);
-  // Without repeating shifts, a date outside every temporary exception is not known to be off.
-  const isUnderlyingDayKnown =
-    hasRepeatingShifts(others) ||
-    (underlyingDay.rotation !== null && isTemporaryException(underlyingDay.rotation));
   const existingSegments = existing ? getRotationDay([existing], date).segments : [];
-
   if (existing && isSameShiftType(existingSegments, shiftType)) return schedule;
-  if (isUnderlyingDayKnown && isSameShiftType(underlyingDay.segments, shiftType)) {
-    return existing ? { ...schedule, rotations: others } : schedule;
+
+  const underlying = candidates.filter((rotation) => rotation !== existing);
+  const isRedundant =
+    isSameShiftType(getRotationDay(underlying, date).segments, shiftType) &&
+    // Without repeating shifts, a date outside every temporary exception is not known to be off.
+    (underlying.some(isTemporaryException) || hasRepeatingShifts(rotations));
+  if (isRedundant) {
+    return existing ? { ...schedule, rotations: removeById(rotations, existing.id) } : schedule;
   }
+
   const template = existing ?? createDaysOffException(schedule.profile.id, range, generateId);
   // A trimmed exception can have a longer cycle, of which only this date's segments keep their ids.
   const segments = existingSegments.map((segment) => ({ ...segment, cycleDay: 0 }));
@@ -144,7 +145,7 @@ export function assignShift(
     [shiftType],
     generateId,
   );
-  return { ...schedule, rotations: upsertById(schedule.rotations, exception) };
+  return { ...schedule, rotations: upsertById(rotations, exception) };
 }
 
 /** Exchanges the shifts of two dates. */

@@ -74,17 +74,23 @@ export function getCoveredRange(exception: TemporaryException, range: DateRange)
   };
 }
 
-/** Returns the active rotation and its segments for each date of `range`. */
-export function listRotationDays(rotations: readonly Rotation[], range: DateRange): RotationDay[] {
-  const { from, to } = range;
-  const candidates = rotations
+/** Returns the rotations whose effective period overlaps `range`, highest precedence first. */
+export function listCandidateRotations(
+  rotations: readonly Rotation[],
+  { from, to }: DateRange,
+): Rotation[] {
+  return rotations
     .filter(
       ({ effectiveFrom, effectiveUntil }) =>
         (effectiveUntil === null || effectiveUntil >= from) &&
         (effectiveFrom === null || effectiveFrom <= to),
     )
     .sort((first, second) => comparePrecedence(second, first));
+}
 
+/** Returns the active rotation and its segments for each date of `range`. */
+export function listRotationDays(rotations: readonly Rotation[], range: DateRange): RotationDay[] {
+  const candidates = listCandidateRotations(rotations, range);
   return listDates(range).map((date) => {
     const rotation = candidates.find(
       ({ effectiveFrom, effectiveUntil }) =>

@@ -2,6 +2,7 @@ import { addDays, createDateRange, listDates } from './dates';
 import { mergeIntervals } from './intervals';
 import { isTemporaryException, listRotationDays } from './rotations';
 import { convertDaysToShifts, getDepartureUtc } from './shifts';
+import { getShiftTypeKey } from './shiftTypes';
 import { getMinuteOfDay, MINUTES_PER_DAY, MS_PER_MINUTE } from './times';
 import { convertWallSpanToInterval } from './timeZones';
 import type { DateRange, Interval, Profile, Rotation, Schedule } from './types';
@@ -59,15 +60,24 @@ function getSampleRange(rotation: Rotation): DateRange {
   return isCutShort ? { from: range.from, to: rotation.effectiveUntil } : range;
 }
 
+/** Judges by wall-clock times, so that the answer does not depend on a nearby clock change. */
+function displacesSleep(rotation: Rotation, profile: Profile): boolean {
+  const range = getSampleRange(rotation);
+  const shifts = convertDaysToShifts(listRotationDays([rotation], range), 'UTC');
+  const sleepRange = { from: addDays(range.from, -1), to: addDays(range.to, 1) };
+  const sleepWindows = expandSleepWindows({ ...profile, timeZone: 'UTC' }, sleepRange);
+  return findRecoverySleepStarts(sleepWindows, mergeWorkIntervals(shifts, profile)).length > 0;
+}
+
 /** True when `recoverySleepMin` is unanswered and a shift of any rotation would make it apply. */
 export function needsRecoverySleepAnswer({ profile, rotations }: Schedule): boolean {
   if (profile.recoverySleepMin !== null) return false;
-  return rotations.some((rotation) => {
-    if (rotation.segments.length === 0) return false;
-    const range = getSampleRange(rotation);
-    const shifts = convertDaysToShifts(listRotationDays([rotation], range), profile.timeZone);
-    const sleepRange = { from: addDays(range.from, -1), to: addDays(range.to, 1) };
-    const sleepWindows = expandSleepWindows(profile, sleepRange);
-    return findRecoverySleepStarts(sleepWindows, mergeWorkIntervals(shifts, profile)).length > 0;
-  });
+  // Thousands of one-day exceptions hold only a few shift types, so one of each is enough.
+  const samplesByKey = new Map<string, Rotation>();
+  for (const rotation of rotations) {
+    const { id, cycleLength, effectiveFrom, effectiveUntil, segments } = rotation;
+    const isOneDay = cycleLength === 1 && !rotation.isBase && effectiveFrom === effectiveUntil;
+    if (segments.length > 0) samplesByKey.set(isOneDay ? getShiftTypeKey(segments) : id, rotation);
+  }
+  return [...samplesByKey.values()].some((rotation) => displacesSleep(rotation, profile));
 }

@@ -1,3 +1,5 @@
+import { createImportedSchedule } from '../backup/profileImport';
+import { applyProfileUpdate, previewProfileUpdate } from '../backup/profileUpdate';
 import {
   buildCommitment,
   buildNote,
@@ -6,6 +8,7 @@ import {
   buildSchedule,
   DAY_OFF,
   DAY_SHIFT,
+  generateTestId,
   NIGHT_SHIFT,
 } from '../testing/builders';
 import { openObservedDatabase } from '../testing/openObservedDatabase';
@@ -40,6 +43,20 @@ const ARGUMENTS_BY_COMMAND = {
   replaceData: [buildPlannerData([newSchedule], { weekStart: 0 })],
 };
 
+const incoming = buildSchedule({ ...newSchedule, profile: me.profile });
+const importedCopy = createImportedSchedule(me, [me], 0, generateTestId);
+
+function mergeIncoming(stored) {
+  const update = previewProfileUpdate(stored, incoming, [stored]);
+  return applyProfileUpdate(update, new Set([me.commitments[0].id]), generateTestId);
+}
+
+const CASES = [
+  ...Object.entries(ARGUMENTS_BY_COMMAND).map(([name, args]) => [name, name, args]),
+  ['importing a profile as a copy', 'addSchedule', [importedCopy]],
+  ['importing a profile as an update', 'updateSchedule', [profileId, mergeIncoming]],
+];
+
 async function openHousehold() {
   const database = await openObservedDatabase();
   const planner = await openTestPlanner(readHousehold(), database.connection);
@@ -57,9 +74,9 @@ describe.each([
   ['the transaction stays open', false],
   ['SQLite has rolled back by itself', true],
 ])('when a statement fails and %s', (_, rollsBack) => {
-  test.each(Object.entries(ARGUMENTS_BY_COMMAND))(
+  test.each(CASES)(
     '%s rejects and changes nothing, from BEGIN to COMMIT',
-    async (name, args) => {
+    async (_title, name, args) => {
       const dryRun = await openHousehold();
       await dryRun.commands[name](...args);
       const planner = await openHousehold();

@@ -1,5 +1,8 @@
 import fc from 'fast-check';
 
+import { parseProfileFile, serializeProfileFile } from '../backup/profileFile';
+import { createImportedSchedule } from '../backup/profileImport';
+import { applyProfileUpdate, previewProfileUpdate } from '../backup/profileUpdate';
 import { flattenSchedules } from '../domain/records';
 import { replaceCycleDays } from '../domain/shiftTypes';
 import { buildNote, buildPlannerData, generateTestId } from '../testing/builders';
@@ -32,6 +35,10 @@ const inputArbitrary = fc.record({
 
 const getItem = (items, index) => items[index % items.length];
 
+function transferProfile(schedule) {
+  return parseProfileFile(new TextEncoder().encode(serializeProfileFile(schedule, 0))).data;
+}
+
 /** Steps that edit or delete an item do nothing when the list is empty. */
 const STEPS = {
   addSchedule: (commands, { newSchedule }) => commands.addSchedule(newSchedule),
@@ -60,6 +67,15 @@ const STEPS = {
   deleteNote: (commands, { storedNote }) => storedNote && commands.deleteNote(storedNote),
   undoToInitial: (commands, { profileId, initialSchedule }) =>
     commands.updateSchedule(profileId, (schedule) => initialSchedule ?? schedule),
+  importCopy: (commands, { schedule, schedules }) =>
+    commands.addSchedule(
+      createImportedSchedule(transferProfile(schedule), schedules, 0, generateTestId),
+    ),
+  importUpdate: (commands, { profileId, schedule, schedules, initialSchedule = schedule }) =>
+    commands.updateSchedule(profileId, (stored) => {
+      const update = previewProfileUpdate(stored, transferProfile(initialSchedule), schedules);
+      return applyProfileUpdate(update, new Set(), generateTestId);
+    }),
   updateSettings: (commands, { itemIndex }) =>
     commands.updateSettings({ weekStart: itemIndex % 2 }),
   restore: (commands, { newSchedule }) => commands.replaceData(buildPlannerData([newSchedule])),
@@ -73,6 +89,8 @@ async function runSteps(schedules, steps) {
     if (!schedule) break;
     await STEPS[name](planner.commands, {
       ...input,
+      schedule,
+      schedules: planner.getData().schedules,
       profileId: schedule.profile.id,
       initialSchedule: initialData.schedules.find(
         ({ profile }) => profile.id === schedule.profile.id,
