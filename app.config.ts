@@ -97,6 +97,8 @@ const config: ExpoConfig = {
         dark: { image: './assets/splash-dark.png', backgroundColor: '#0B0C10' },
       },
     ],
+    // The interface is in English, so a right-to-left device locale must not mirror it.
+    ['expo-localization', { supportsRTL: false }],
     // Mods run in reverse order, so these two edit the output of expo-widgets.
     './plugins/withoutPushCapabilities.ts',
     './plugins/withWidgetPrivacyManifest.ts',

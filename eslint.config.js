@@ -50,7 +50,7 @@ const importZones = [
   },
   {
     target: ['src', 'index.ts'],
-    from: ['dev', 'e2e', 'bench'],
+    from: ['dev', 'e2e', 'bench', 'checks'],
     message: 'The phone bundle contains no development tooling.',
   },
   { target: 'index.ts', from: 'src/testing' },

@@ -1,41 +1,36 @@
+import plist from '@expo/plist';
 import { AndroidConfig, IOSConfig, XML } from 'expo/config-plugins';
-import { execFileSync } from 'node:child_process';
 import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import plist from '@expo/plist';
 
+import { EXPO_CLI_PATH, PROJECT_DIRECTORY, runExpoScript } from '../src/testing/runExpoScript';
 import { WIDGET_NAME, WIDGET_URL } from '../src/widget/widgetIdentifiers';
 
-const SOURCE_DIRECTORY = path.resolve(__dirname, '..');
 const APP_GROUP_ID = 'group.app.rotatingshifts.planner';
 const WIDGET_URL_SCHEME = new URL(WIDGET_URL).protocol.slice(0, -1);
 const PREBUILD_TIMEOUT_MS = 180_000;
 
-const projectDirectory = mkdtempSync(path.join(tmpdir(), 'prebuild-'));
+const outputDirectory = mkdtempSync(path.join(tmpdir(), 'prebuild-'));
 
-const resolvePath = (relativePath) => path.join(projectDirectory, relativePath);
+const resolvePath = (relativePath) => path.join(outputDirectory, relativePath);
 const readText = (relativePath) => readFileSync(resolvePath(relativePath), 'utf8');
 const readPlist = (relativePath) => plist.parse(readText(relativePath));
 const readXml = (relativePath) => XML.readXMLAsync({ path: resolvePath(relativePath) });
 
 beforeAll(() => {
   for (const name of ['app.config.ts', 'package.json', 'assets', 'plugins']) {
-    cpSync(path.join(SOURCE_DIRECTORY, name), resolvePath(name), { recursive: true });
+    cpSync(path.join(PROJECT_DIRECTORY, name), resolvePath(name), { recursive: true });
   }
-  symlinkSync(path.join(SOURCE_DIRECTORY, 'node_modules'), resolvePath('node_modules'));
-  execFileSync(process.execPath, [require.resolve('expo/bin/cli'), 'prebuild', '--no-install'], {
-    cwd: projectDirectory,
-    env: { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-    stdio: 'pipe',
-  });
+  symlinkSync(path.join(PROJECT_DIRECTORY, 'node_modules'), resolvePath('node_modules'));
+  runExpoScript([EXPO_CLI_PATH, 'prebuild', '--no-install'], outputDirectory);
 }, PREBUILD_TIMEOUT_MS);
 
-afterAll(() => rmSync(projectDirectory, { recursive: true }));
+afterAll(() => rmSync(outputDirectory, { recursive: true }));
 
 describe('iOS', () => {
   function findTarget(targetName) {
-    const project = IOSConfig.XcodeUtils.getPbxproj(projectDirectory);
+    const project = IOSConfig.XcodeUtils.getPbxproj(outputDirectory);
     const [targetId, target] = IOSConfig.Target.findNativeTargetByName(project, targetName);
     return { ...target, resourceFiles: project.pbxResourcesBuildPhaseObj(targetId).files };
   }
@@ -124,6 +119,10 @@ describe('Android', () => {
     const xml = await readXml('android/app/src/main/res/xml/widgetprovider_todaywidget.xml');
 
     expect(xml['appwidget-provider'].$['android:updatePeriodMillis']).toBe('1800000');
+  });
+
+  test('keeps the English interface left-to-right in every locale', () => {
+    expect(readText('android/app/src/main/res/values/strings.xml')).toMatch(/supportsRTL.*>false</);
   });
 
   test('has a preview image for the widget picker', () => {

@@ -13,7 +13,14 @@ import { openExpoDatabase } from './openExpoDatabase';
 import { readDeviceInfo } from './readDeviceInfo';
 import { showNativeDialog } from './showNativeDialog';
 
-const TOAST_DURATION_SECONDS = { success: 2, error: 4 };
+/**
+ * On Android, burnt multiplies the duration by 1000 and passes it to a toast API that knows only 0
+ * (short) and 1 (long), and shows any other value as short.
+ */
+const TOAST_DURATION_SECONDS = {
+  ios: { success: 2, error: 4 },
+  android: { success: 0, error: 1 / 1000 },
+};
 
 /** The services of a phone. The entry point supplies the platform's `publishWidgetSnapshot`. */
 export function createExpoServices(
@@ -30,7 +37,7 @@ export function createExpoServices(
         title,
         preset: kind === 'success' ? 'done' : 'error',
         haptic: kind,
-        duration: TOAST_DURATION_SECONDS[kind],
+        duration: TOAST_DURATION_SECONDS[Platform.OS === 'ios' ? 'ios' : 'android'][kind],
       });
     },
     showDialog: showNativeDialog,
