@@ -25,6 +25,9 @@ interface CompareCardProps {
 function CompareCard({ title, subtitle, params }: CompareCardProps) {
   const navigation = useStackNavigation();
   const { colors } = useTheme();
+  // Compare applies each params object once, so every press passes a copy.
+  const openCompare = () =>
+    navigation.navigate('Tabs', { screen: 'Compare', params: params && { ...params } });
   return (
     <ListCard>
       <Row
@@ -33,7 +36,7 @@ function CompareCard({ title, subtitle, params }: CompareCardProps) {
         }
         title={title}
         subtitle={subtitle}
-        onPress={() => navigation.navigate('Tabs', { screen: 'Compare', params })}
+        onPress={openCompare}
       />
     </ListCard>
   );
