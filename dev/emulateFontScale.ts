@@ -5,7 +5,9 @@ import type { PreviewStore } from './previewStore';
 // Browsers have no system text size, and React Native for Web ignores the props that limit it.
 // This module applies both to the DOM, so that layouts can be inspected with large text.
 
-const TEXT_SELECTOR = '#root :is([dir="auto"], input:not(.picker-input), textarea)';
+// A Modal renders outside the root element.
+const TEXT_SELECTOR =
+  ':is(#root, [aria-modal]) :is([dir="auto"], input:not(.picker-input), textarea)';
 const SCALED_ATTRIBUTE = 'data-font-scaled';
 
 interface Fiber {
