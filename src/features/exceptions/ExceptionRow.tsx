@@ -18,7 +18,7 @@ import {
   formatExceptionPeriod,
   getOneDayShiftType,
   isLeave,
-} from './exceptionSummary';
+} from '../../domain/exceptionSummary';
 
 function ExceptionTile({ exception }: { exception: RotationException }) {
   const { colors, palette } = useTheme();

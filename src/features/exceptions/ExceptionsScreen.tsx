@@ -18,7 +18,7 @@ import { ModalHeader } from '../../ui/ModalHeader';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { ExceptionRow } from './ExceptionRow';
-import { isLeave } from './exceptionSummary';
+import { isLeave } from '../../domain/exceptionSummary';
 import { partitionExceptions } from './partitionExceptions';
 import { useExceptionActions } from './useExceptionActions';
 

@@ -24,7 +24,7 @@ import {
   hasSameFields,
 } from './exceptionDraft';
 import { ExceptionFieldsCard } from './ExceptionFieldsCard';
-import { formatExceptionPeriod } from './exceptionSummary';
+import { formatExceptionPeriod } from '../../domain/exceptionSummary';
 import { summarizeLeave } from './leaveSummary';
 import { useExceptionActions } from './useExceptionActions';
 

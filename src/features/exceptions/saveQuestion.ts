@@ -5,7 +5,7 @@ import { comparePrecedence, isException, isTemporaryException } from '../../doma
 import { truncateMiddle } from '../../domain/textFormat';
 import type { LocalDate, Rotation, RotationException } from '../../domain/types';
 import type { Dialog } from '../../platform/services';
-import { formatExceptionContent, formatExceptionPeriod } from './exceptionSummary';
+import { formatExceptionContent, formatExceptionPeriod } from '../../domain/exceptionSummary';
 
 export interface FormatOptions {
   today: LocalDate;

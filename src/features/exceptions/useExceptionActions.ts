@@ -1,11 +1,11 @@
 import { useCallback, useRef } from 'react';
 
-import { useSubmit } from '../../components/useSubmit';
+import { DELETE_FAILURE_TITLE, useSubmit } from '../../components/useSubmit';
 import type { RotationException, Schedule } from '../../domain/types';
 import { findRotationErrors } from '../../domain/validation/rotationValidator';
 import type { Dialog } from '../../platform/services';
 import { useCommands, useServices, useSettings, useTodayInZone } from '../../store/plannerContext';
-import { isLeave } from './exceptionSummary';
+import { isLeave } from '../../domain/exceptionSummary';
 import { buildSaveQuestion, describeException } from './saveQuestion';
 
 /** Both actions ask first where needed, and resolve to true once the change is stored. */
@@ -52,7 +52,7 @@ export function useExceptionActions({ profile, rotations }: Schedule) {
       if (!isConfirmed) return false;
       return submit(() => commands.deleteRotation(exception), {
         successTitle: `${noun} deleted`,
-        failureTitle: 'Could not delete. Nothing was changed.',
+        failureTitle: DELETE_FAILURE_TITLE,
       });
     },
     [askQuestion, commands, submit, today, hour24],

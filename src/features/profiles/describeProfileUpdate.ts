@@ -1,14 +1,8 @@
 import type { ProfileUpdate } from '../../backup/profileUpdate';
 import { formatCommitmentTimes } from '../../domain/commitmentFormat';
-import { formatDateRange, formatUnambiguousDate } from '../../domain/dateFormat';
-import { getYear } from '../../domain/dates';
-import { getSegmentLabel } from '../../domain/segments';
-import { formatCount } from '../../domain/textFormat';
-import {
-  formatOptionalDuration,
-  formatSegmentTimes,
-  formatTimeRange,
-} from '../../domain/timeFormat';
+import { formatExceptionContent, formatExceptionPeriod } from '../../domain/exceptionSummary';
+import { isException } from '../../domain/rotations';
+import { formatOptionalDuration, formatTimeRange } from '../../domain/timeFormat';
 import { getTimeZoneCity } from '../../domain/timeZoneNames';
 import type { Commitment, LocalDate, Profile, Rotation, Settings } from '../../domain/types';
 
@@ -36,69 +30,64 @@ function formatProfileFields(profile: Profile, hour24: boolean): Record<string, 
   };
 }
 
-function formatRotationTitle({ effectiveFrom, effectiveUntil }: Rotation, today: LocalDate) {
-  if (effectiveFrom === null) return 'Rotation';
-  return effectiveUntil === null
-    ? `Exception from ${formatUnambiguousDate(effectiveFrom, today)}`
-    : `Exception, ${formatDateRange({ from: effectiveFrom, to: effectiveUntil }, getYear(today))}`;
+type Description = Omit<UpdateEntry, 'action'>;
+
+/** `hiddenChange` names the difference when both descriptions read the same. */
+function describeChange(
+  previous: Description,
+  next: Description,
+  hiddenChange: string,
+): Description {
+  if (previous.title === next.title && previous.detail === next.detail) {
+    return { title: next.title, detail: `${next.detail} · ${hiddenChange}` };
+  }
+  const formatPair = (nextText: string, previousText: string) =>
+    nextText === previousText ? nextText : `${nextText} (was ${previousText})`;
+  return {
+    title: formatPair(next.title, previous.title),
+    detail: formatPair(next.detail, previous.detail),
+  };
 }
 
-function formatCycle({ cycleLength, segments }: Rotation, hour24: boolean): string {
-  if (segments.length === 0) return 'Off';
-  if (cycleLength > 1) return `${formatCount(segments.length, 'shift')} in ${cycleLength} days`;
-  return segments
-    .map((segment) => `${getSegmentLabel(segment)} ${formatSegmentTimes(segment, hour24)}`)
-    .join(', ');
+function createEntries(action: UpdateEntry['action'], descriptions: Description[]): UpdateEntry[] {
+  return descriptions.map((description) => ({ action, ...description }));
 }
 
-/** Lists what an update changes, adds and removes. Commitments that the file lacks are not listed. */
+/** Lists what an update removes, changes and adds. Commitments that the file lacks are not listed. */
 export function describeProfileUpdate(
   { stored, nextProfile, rotations, commitments }: ProfileUpdate,
   { today, settings }: FormatContext,
 ): UpdateEntry[] {
   const { hour24 } = settings;
-  const describeRotation = (rotation: Rotation) => ({
-    title: formatRotationTitle(rotation, today),
-    detail: formatCycle(rotation, hour24),
-  });
-  const describeCommitment = (commitment: Commitment) => ({
+  const describeRotation = (rotation: Rotation): Description =>
+    isException(rotation)
+      ? {
+          title: `Exception: ${formatExceptionPeriod(rotation, today)}`,
+          detail: formatExceptionContent(rotation, hour24),
+        }
+      : { title: 'Rotation', detail: `${rotation.cycleLength}-day rotation` };
+  const describeCommitment = (commitment: Commitment): Description => ({
     title: commitment.title,
     detail: formatCommitmentTimes(commitment, today, settings),
   });
 
-  type Description = Omit<UpdateEntry, 'action'>;
-  function describeChange(previous: Description, next: Description, fallback: string): UpdateEntry {
-    const detail =
-      previous.detail === next.detail ? next.detail : `${next.detail} (was ${previous.detail})`;
-    if (previous.title !== next.title) {
-      return { action: 'changed', title: `${next.title} (was ${previous.title})`, detail };
-    }
-    const suffix = previous.detail === next.detail ? ` · ${fallback}` : '';
-    return { action: 'changed', title: next.title, detail: detail + suffix };
-  }
-
   const previousFields = formatProfileFields(stored.profile, hour24);
+  const changedFields = Object.entries(formatProfileFields(nextProfile, hour24))
+    .filter(([title, text]) => text !== previousFields[title])
+    .map(([title, text]) => ({ title, detail: `${text} (was ${previousFields[title]})` }));
+  const changedRotations = rotations.changed.map(({ previous, next }) =>
+    describeChange(describeRotation(previous), describeRotation(next), 'other shifts or days'),
+  );
+  const changedCommitments = commitments.changed.map(({ previous, next }) => {
+    const privacyChange = next.isPrivate ? 'now private' : 'no longer private';
+    const hiddenChange = previous.isPrivate === next.isPrivate ? 'other first date' : privacyChange;
+    return describeChange(describeCommitment(previous), describeCommitment(next), hiddenChange);
+  });
+
   return [
-    ...rotations.missing.map((item) => ({ action: 'removed' as const, ...describeRotation(item) })),
-    ...Object.entries(formatProfileFields(nextProfile, hour24))
-      .filter(([title, text]) => text !== previousFields[title])
-      .map(([title, text]) => ({
-        action: 'changed' as const,
-        title,
-        detail: `${text} (was ${previousFields[title]})`,
-      })),
-    ...rotations.changed.map(({ previous, next }) =>
-      describeChange(describeRotation(previous), describeRotation(next), 'other shifts or days'),
-    ),
-    ...commitments.changed.map(({ previous, next }) =>
-      describeChange(
-        describeCommitment(previous),
-        describeCommitment(next),
-        previous.isPrivate === next.isPrivate ? 'other first date' : 'other privacy',
-      ),
-    ),
-    ...[...rotations.added.map(describeRotation), ...commitments.added.map(describeCommitment)].map(
-      (description) => ({ action: 'added' as const, ...description }),
-    ),
+    ...createEntries('removed', rotations.missing.map(describeRotation)),
+    ...createEntries('changed', [...changedFields, ...changedRotations, ...changedCommitments]),
+    ...createEntries('added', rotations.added.map(describeRotation)),
+    ...createEntries('added', commitments.added.map(describeCommitment)),
   ];
 }

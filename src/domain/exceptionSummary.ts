@@ -1,11 +1,11 @@
 import { formatShiftTypeTimes } from '../../components/cycle/formatShiftType';
-import { formatDateRange, formatUnambiguousDate } from '../../domain/dateFormat';
-import { countDaysBetween, getYear } from '../../domain/dates';
-import { getEffectiveRange } from '../../domain/exceptionEdits';
-import { getRotationDay, isTemporaryException } from '../../domain/rotations';
-import { getShiftTypeLabel } from '../../domain/shiftTypes';
-import { formatCount } from '../../domain/textFormat';
-import type { LocalDate, RotationException, ShiftType } from '../../domain/types';
+import { formatDateRange, formatUnambiguousDate } from './dateFormat';
+import { countDaysBetween, getYear } from './dates';
+import { getEffectiveRange } from './exceptionEdits';
+import { getRotationDay, isTemporaryException } from './rotations';
+import { getShiftTypeLabel } from './shiftTypes';
+import { formatCount } from './textFormat';
+import type { LocalDate, RotationException, ShiftType } from './types';
 
 /** Null for a permanent exception. */
 export function countEffectiveDays({ effectiveFrom, effectiveUntil }: RotationException) {
