@@ -1,4 +1,4 @@
-import { formatShiftTypeTimes } from '../../components/cycle/formatShiftType';
+import { formatShiftTypeTimes } from '../components/cycle/formatShiftType';
 import { formatDateRange, formatUnambiguousDate } from './dateFormat';
 import { countDaysBetween, getYear } from './dates';
 import { getEffectiveRange } from './exceptionEdits';
