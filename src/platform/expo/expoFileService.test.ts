@@ -78,6 +78,7 @@ describe('writePdfFile', () => {
       width: 842,
       height: 595,
       margins: { top: 28, right: 28, bottom: 28, left: 28 },
+      textZoom: 100,
     });
   });
 

@@ -40,7 +40,9 @@ export const expoFileService: FileService = {
     const file = prepareExportFile(name);
     // `margins` applies on iOS only. Android takes its margins from the CSS in `html`.
     const margins = { top: margin, right: margin, bottom: margin, left: margin };
-    const { uri: printedUri } = await printToFileAsync({ html, width, height, margins });
+    // Without `textZoom`, Android's WebView scales the text by the system font size.
+    const printOptions = { html, width, height, margins, textZoom: 100 };
+    const { uri: printedUri } = await printToFileAsync(printOptions);
     await new File(printedUri).move(file, { overwrite: true });
     return { uri: file.uri, name, kind: 'pdf' };
   },
