@@ -49,7 +49,7 @@ export function buildCrowdedSchedule(profile: Partial<Profile> = {}): Schedule {
       ),
     ],
     notes: listDates(getMonthRange('2026-03')).map((date) =>
-      buildNote({ date, text: createLongestNote(`END-${date.replaceAll('-', '')}`) }),
+      buildNote({ date, text: createLongestNote(`END${date.replaceAll('-', '')}`) }),
     ),
   });
 }

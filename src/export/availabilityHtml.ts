@@ -25,12 +25,13 @@ import { PRINT_COLORS, renderPrintDocument } from './pdf/printDocument';
 const TICK_TIMES: LocalTime[] = ['06:00', '12:00', '18:00'];
 
 const STYLES = `
-header { padding-bottom: 12pt; }
+header { padding-bottom: 6pt; }
+.facts { display: flex; justify-content: space-between; align-items: center; }
 .names { font-size: 14pt; font-weight: 600; margin: 2pt 0; }
-.summary, .notice { display: inline-block; margin-top: 8pt; padding: 5pt 10pt; border-radius: 8pt; }
+.summary, .notice { padding: 4pt 10pt; border-radius: 8pt; }
 .summary { color: ${PRINT_COLORS.freeText}; background: ${PRINT_COLORS.freeTint}; font-weight: 600; }
-.notice { color: ${PRINT_COLORS.noticeText}; background: ${PRINT_COLORS.noticeTint}; }
-.row { display: flex; padding: 4pt 0; border-bottom: 0.5pt solid ${PRINT_COLORS.rule}; line-height: 13pt; }
+.notice { margin-top: 6pt; color: ${PRINT_COLORS.noticeText}; background: ${PRINT_COLORS.noticeTint}; }
+.row { display: flex; padding: 2.75pt 0; border-bottom: 0.5pt solid ${PRINT_COLORS.rule}; line-height: 13pt; }
 .date { width: 78pt; }
 .weekday { display: inline-block; width: 27pt; }
 .date small { display: block; font-size: 8pt; }
@@ -52,7 +53,7 @@ function formatPercent(ratio: number): string {
 function renderAxis(hour24: boolean): Markup {
   const labels = TICK_TIMES.map((time, index) => {
     const left = formatPercent((index + 1) / (TICK_TIMES.length + 1));
-    return markup`<span style="left:${left}">${formatCompactTime(time, hour24)}</span>`;
+    return markup`<span style="left:${left}">${formatCompactTime(time, hour24)}</span> `;
   });
   return markup`<div class="row secondary"><div class="date"></div><div class="axis">${labels}</div><div class="windows"></div></div>`;
 }
@@ -75,7 +76,7 @@ function renderPart(part: WindowPart, { timeZone, hour24 }: Availability): Marku
   if (part.startUtc === freeWindow.startUtc) {
     const times = formatInterval(freeWindow, timeZone, hour24);
     const duration = formatDuration(freeWindow.durationMin);
-    return markup`<p><b>${times}</b><span class="duration secondary">${duration}</span></p>`;
+    return markup`<p><b>${times}</b> <span class="duration secondary">${duration}</span></p>`;
   }
   const endTime = formatInstantTime(part.endUtc, timeZone, hour24);
   const extent = part.endUtc === freeWindow.endUtc ? `until ${endTime}` : 'all day';
@@ -92,7 +93,7 @@ function renderDay(day: WindowDay, availability: Availability): Markup {
       ? parts.map((part) => renderPart(part, availability))
       : markup`<p class="secondary">${isUnknown ? 'Not known' : 'None'}</p>`;
   return markup`<div class="unbroken"><div class="row">
-<div class="date"><span class="weekday secondary">${formatShortWeekday(date)}</span> <b>${formatDayAndMonth(date)}</b>${hasClockChange && markup`<small class="secondary">Clocks change</small>`}</div>
+<div class="date"><span class="weekday secondary">${formatShortWeekday(date)}</span> <b>${formatDayAndMonth(date)}</b>${hasClockChange && markup` <small class="secondary">Clocks change</small>`}</div>
 ${isUnknown ? markup`<div class="bar unknown"></div>` : renderBar(day, timeZone)}
 <div class="windows">${windowLines}</div>
 </div></div>`;
@@ -114,8 +115,8 @@ export function buildAvailabilityHtml(
   const body = markup`<header>
 <h1>Free together <span>${formatDateRange(range)}</span></h1>
 <p class="names">${formatList(names)}</p>
-<p class="secondary">${formatZoneNotice(availability)}</p>
-<p class="summary">${formatSummary(availability)}</p>
+<div class="facts"><p class="secondary">${formatZoneNotice(availability)}</p>
+<p class="summary">${formatSummary(availability)}</p></div>
 ${unknownNotice !== null && markup`<p class="notice">${unknownNotice}</p>`}
 </header>
 ${renderAxis(hour24)}

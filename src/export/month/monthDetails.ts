@@ -1,9 +1,8 @@
 import { compareStrings, groupByKey } from '../../domain/collections';
 import type { CommitmentOccurrence } from '../../domain/commitments';
 import { formatDateRange, formatMonth, formatShortDate } from '../../domain/dateFormat';
-import { getYear } from '../../domain/dates';
 import { formatInterval } from '../../domain/timeFormat';
-import type { LocalDate, Profile } from '../../domain/types';
+import type { LocalDate, Profile, Rotation } from '../../domain/types';
 import type { MonthContent } from '../monthContent';
 import { markup, type Markup } from '../pdf/markup';
 import { normalizeText } from '../plainText';
@@ -27,19 +26,22 @@ h2 + .legend { padding-bottom: 6pt; }
 .owner { margin-right: 8pt; }
 .note { white-space: pre-line; }`;
 
-function listExceptionEntries({ profile, days }: MonthContent): DetailEntry[] {
+/** "18–21 Mar 2026" or "from 4 May 2026". Null for the base rotation. */
+function formatEffectivePeriod({ effectiveFrom: from, effectiveUntil: to }: Rotation) {
+  if (from === null) return null;
+  return to === null
+    ? `from ${formatDateRange({ from, to: from })}`
+    : formatDateRange({ from, to });
+}
+
+/** Lists the note of each rotation that is active in the month, on its first active date. */
+function listRotationEntries({ profile, days }: MonthContent): DetailEntry[] {
   const daysByRotation = groupByKey(days, ({ rotation }) => rotation);
   return [...daysByRotation].flatMap(([rotation, [firstDay]]) => {
     if (!rotation?.note || !firstDay) return [];
-    const { effectiveFrom: from, effectiveUntil: to, note } = rotation;
-    const year = getYear(firstDay.date);
-    const period =
-      from &&
-      (to
-        ? formatDateRange({ from, to }, year)
-        : `from ${formatDateRange({ from, to: from }, year)}`);
-    const heading = from ? 'Exception' : 'Rotation';
-    return { profile, date: firstDay.date, heading, times: period, note };
+    const heading = rotation.isBase ? 'Rotation' : 'Exception';
+    const times = formatEffectivePeriod(rotation);
+    return { profile, date: firstDay.date, heading, times, note: rotation.note };
   });
 }
 
@@ -92,7 +94,7 @@ export function renderMonthDetails(
 ): Markup | null {
   const entries = contents
     .flatMap((content) => [
-      ...listExceptionEntries(content),
+      ...listRotationEntries(content),
       ...listCommitmentEntries(content, grid.overflowOccurrences, hour24),
       ...listNoteEntries(content),
     ])

@@ -22,7 +22,7 @@ const BORDERS_HEIGHT = 1.5;
 const MAX_COMMITMENT_COUNT = 2;
 
 export const ROSTER_CELL_STYLES = `
-.cell { display: flex; flex-direction: column; justify-content: center; padding: ${CELL_PADDING}pt; font-size: ${FONT_SIZE}pt; line-height: ${LINE_HEIGHT}pt; }
+.cell { display: flex; flex-direction: column; justify-content: center; padding: ${CELL_PADDING}pt; font-size: ${FONT_SIZE}pt; line-height: ${LINE_HEIGHT}pt; text-align: center; }
 .cell p { padding: 0 ${TEXT_PADDING}pt; }
 .badge { flex: 1 0 auto; display: flex; flex-direction: column; justify-content: center; border-radius: 3pt; }`;
 

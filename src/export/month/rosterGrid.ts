@@ -1,7 +1,5 @@
-import { groupByKey } from '../../domain/collections';
 import { formatShortMonthName, formatShortWeekday } from '../../domain/dateFormat';
 import { getDayOfMonth, getYearMonth } from '../../domain/dates';
-import { formatList } from '../../domain/textFormat';
 import { formatTimeZoneLabel } from '../../domain/timeZoneNames';
 import type { LocalDate, Profile, YearMonth } from '../../domain/types';
 import { createProfileSwatch } from '../../theme/colorMath';
@@ -27,48 +25,51 @@ import {
 } from './rosterCell';
 
 // All lengths are points.
-const HEADER_HEIGHT = 36;
+const HEADER_HEIGHT = 32;
 const DATES_HEIGHT = 13;
 const WEEK_GAP = 4;
 const WEEK_BORDERS_HEIGHT = 1.5;
-const MIN_NAME_WIDTH = 48;
 const MAX_NAME_WIDTH = 96;
 /** The dot before a name. */
 const DOT_WIDTH = 9;
 
 const STYLES = `${ROSTER_CELL_STYLES}
-header { display: flex; justify-content: space-between; align-items: center; min-height: ${HEADER_HEIGHT - WEEK_GAP}pt; }
-header h1 { flex: none; margin-right: 24pt; }
-header div { text-align: right; font-size: 9pt; line-height: 12pt; }
+header { display: flex; justify-content: space-between; height: ${HEADER_HEIGHT}pt; white-space: nowrap; }
+header div { padding-top: 4pt; text-align: right; font-size: 9pt; line-height: 12pt; }
 .roster { padding-top: ${WEEK_GAP}pt; }
 .week { border: ${RULE}; border-radius: 5pt; overflow: hidden; }
 .row { display: flex; }
 .row + .row { border-top: 0.4pt solid ${PRINT_COLORS.border}; }
-.row > * { flex: none; }
+.row > :first-child { flex: none; text-align: left; }
 .row > * + * { flex: 1 1 0; min-width: 0; border-left: ${RULE}; }
 .dates { height: ${DATES_HEIGHT}pt; background: ${PRINT_COLORS.fill}; }
 .dates b { font-size: 9pt; font-weight: 700; }`;
 
 interface RosterRow {
   profile: Profile;
+  /** Empty when the profile is in the zone that the header names. */
+  zoneLabel: string;
   cellsByDate: Map<LocalDate, RosterCell>;
 }
 
-/** "London time", or "London time: Me and Partner · Madrid time: Sister". */
-function formatZones(profiles: readonly Profile[]): string {
-  const profilesByZone = groupByKey(profiles, ({ timeZone }) => formatTimeZoneLabel(timeZone));
-  return [...profilesByZone]
-    .map(([zoneLabel, members]) =>
-      profilesByZone.size === 1
-        ? zoneLabel
-        : `${zoneLabel}: ${formatList(members.map(({ name }) => name))}`,
-    )
-    .join(' · ');
+function getNameWidth(nameCells: readonly Pick<RosterRow, 'profile' | 'zoneLabel'>[]): number {
+  const widths = nameCells.flatMap(({ profile, zoneLabel }) => [
+    estimateCellWidth(profile.name),
+    estimateCellWidth(zoneLabel),
+  ]);
+  return Math.min(MAX_NAME_WIDTH, Math.ceil(Math.max(...widths)) + DOT_WIDTH);
 }
 
-function getNameWidth(profiles: readonly Profile[]): number {
-  const widths = profiles.map(({ name }) => estimateCellWidth(name) + DOT_WIDTH);
-  return Math.ceil(Math.min(MAX_NAME_WIDTH, Math.max(MIN_NAME_WIDTH, ...widths)));
+function estimateRowHeight(row: RosterRow, dates: readonly LocalDate[], nameWidth: number): number {
+  const nameHeight = estimateCellHeight([row.profile.name, row.zoneLabel], nameWidth - DOT_WIDTH);
+  return Math.max(nameHeight, ...dates.map((date) => row.cellsByDate.get(date)?.height ?? 0));
+}
+
+/** Returns what each row can grow by to fill one page. Negative when the month needs more. */
+function getSpareRowHeight(rowHeights: readonly number[], weekCount: number, height: number) {
+  const weekOverhead = DATES_HEIGHT + WEEK_GAP + WEEK_BORDERS_HEIGHT;
+  const rowsHeight = rowHeights.reduce((total, rowHeight) => total + rowHeight, 0);
+  return (height - HEADER_HEIGHT - weekCount * weekOverhead - rowsHeight) / rowHeights.length;
 }
 
 /** Names the weekday and the month in every week, so that each page stands alone. */
@@ -81,20 +82,21 @@ function renderDates(dates: readonly LocalDate[], month: YearMonth, nameWidth: n
   return markup`<div class="row dates"><div style="width:${nameWidth}pt"></div>${cells}</div>`;
 }
 
-function estimateRowHeight(row: RosterRow, dates: readonly LocalDate[], nameWidth: number): number {
-  const cellHeights = dates.map((date) => row.cellsByDate.get(date)?.height ?? 0);
-  return Math.max(estimateCellHeight([row.profile.name], nameWidth - DOT_WIDTH), ...cellHeights);
-}
-
-/**
- * Returns the factor by which the rows grow to fill the first page, or 0 when the month needs
- * more than one page and the rows keep their natural height.
- */
-function getRowScale(rowHeights: readonly number[], weekCount: number, height: number): number {
-  const weekOverhead = DATES_HEIGHT + WEEK_GAP + WEEK_BORDERS_HEIGHT;
-  const availableHeight = height - HEADER_HEIGHT - weekCount * weekOverhead;
-  const scale = availableHeight / rowHeights.reduce((total, rowHeight) => total + rowHeight, 0);
-  return scale >= 1 ? scale : 0;
+function renderRow(
+  row: RosterRow,
+  dates: readonly LocalDate[],
+  nameWidth: number,
+  spareRowHeight: number,
+): Markup {
+  const { profile, zoneLabel, cellsByDate } = row;
+  const minHeight =
+    spareRowHeight < 0 ? 0 : estimateRowHeight(row, dates, nameWidth) + spareRowHeight;
+  const cells = dates.map(
+    (date) => cellsByDate.get(date)?.body ?? markup`<div class="cell outside"></div>`,
+  );
+  return markup`<div class="row" style="min-height:${minHeight.toFixed(1)}pt">
+<div class="cell" style="width:${nameWidth}pt"><p>${renderDot(profile.color)}<b>${profile.name}</b></p><p class="secondary">${zoneLabel}</p></div>
+${cells}</div>`;
 }
 
 /**
@@ -106,42 +108,42 @@ export function renderRosterGrid(
   options: GridOptions,
 ): RenderedGrid {
   const { month, width, height, hour24 } = options;
-  const profiles = contents.map(({ profile }) => profile);
-  const nameWidth = getNameWidth(profiles);
+  const [mainZoneLabel = ''] = contents.map(({ profile }) => formatTimeZoneLabel(profile.timeZone));
+  const people = contents.map((content) => {
+    const zoneLabel = formatTimeZoneLabel(content.profile.timeZone);
+    return {
+      profile: content.profile,
+      zoneLabel: zoneLabel === mainZoneLabel ? '' : zoneLabel,
+      days: listPrintedDays(content, hour24),
+    };
+  });
+  const nameWidth = getNameWidth(people);
   const cellWidth = (width - nameWidth) / 7;
-  const weeks = listWeeks(options);
-
-  const rows = contents.map((content) => {
-    const swatch = createProfileSwatch(content.profile.color, 'light');
-    const days = listPrintedDays(content, hour24);
+  const rows = people.map(({ profile, zoneLabel, days }) => {
+    const swatch = createProfileSwatch(profile.color, 'light');
     const cellsByDate = new Map(
       days.map((day) => [day.date, renderRosterCell(day, swatch, cellWidth, hour24)]),
     );
-    return { profile: content.profile, days, cellsByDate };
+    return { profile, zoneLabel, cellsByDate };
   });
-  const cells = rows.flatMap(({ cellsByDate }) => [...cellsByDate.values()]);
-  const overflowOccurrences = new Set(cells.flatMap((cell) => cell.overflowOccurrences));
+
+  const weeks = listWeeks(options);
   const rowHeights = weeks.flatMap((dates) =>
     rows.map((row) => estimateRowHeight(row, dates, nameWidth)),
   );
-  const rowScale = getRowScale(rowHeights, weeks.length, height);
+  const spareRowHeight = getSpareRowHeight(rowHeights, weeks.length, height);
+  const weekTables = weeks.map((dates) => {
+    const weekRows = rows.map((row) => renderRow(row, dates, nameWidth, spareRowHeight));
+    return markup`<div class="roster unbroken"><div class="week">${renderDates(dates, month, nameWidth)}${weekRows}</div></div>`;
+  });
 
-  function renderRow(row: RosterRow, dates: readonly LocalDate[]): Markup {
-    const minHeight = Math.floor(estimateRowHeight(row, dates, nameWidth) * rowScale);
-    const dayCells = dates.map(
-      (date) => row.cellsByDate.get(date)?.body ?? markup`<div class="cell outside"></div>`,
-    );
-    return markup`<div class="row" style="min-height:${minHeight}pt">
-<div class="cell" style="width:${nameWidth}pt"><p>${renderDot(row.profile.color)}<b>${row.profile.name}</b></p></div>${dayCells}</div>`;
-  }
-
-  const allDays = rows.flatMap(({ days }) => days);
-  const weekTables = weeks.map(
-    (dates) =>
-      markup`<div class="roster unbroken"><div class="week">${renderDates(dates, month, nameWidth)}${rows.map((row) => renderRow(row, dates))}</div></div>`,
-  );
+  const cells = rows.flatMap(({ cellsByDate }) => [...cellsByDate.values()]);
+  const overflowOccurrences = new Set(cells.flatMap((cell) => cell.overflowOccurrences));
+  const allDays = people.flatMap(({ days }) => days);
+  const hasOtherZone = rows.some(({ zoneLabel }) => zoneLabel !== '');
   const body = markup`<header>${renderMonthHeading(month)}<div>
-<p>${formatZones(profiles)}</p>${renderKeys(allDays, overflowOccurrences.size > 0)}
+<p>${mainZoneLabel}${hasOtherZone && ', unless a row names another zone'}</p>
+${renderKeys(allDays, overflowOccurrences.size > 0)}
 </div></header>${weekTables}`;
   return { body, styles: STYLES, overflowOccurrences, overflowLegend: null };
 }

@@ -35,7 +35,7 @@ export function getExportFileName(schedules: readonly Schedule[], request: Expor
   return createMonthFileName(request.month, namedSchedule?.profile.name ?? null, request.kind);
 }
 
-/** "13 shifts and 5 commitments. No notes or private commitments." */
+/** "13 shifts and 5 commitments." and, on a second line, whether private data is included. */
 export function describeExportContents(
   contents: readonly MonthContent[],
   { includePrivateData }: ExportRequest,
@@ -50,7 +50,7 @@ export function describeExportContents(
   const privacy = includePrivateData
     ? 'Notes and private commitments are included.'
     : 'No notes or private commitments.';
-  return `${counts}${owners}. ${privacy}`;
+  return `${counts}${owners}.\n${privacy}`;
 }
 
 /** Returns the reason why `request` gives no file, or null. An empty month still prints. */
