@@ -1,10 +1,10 @@
-import { formatShiftTypeTimes } from '../components/cycle/formatShiftType';
 import { formatDateRange, formatUnambiguousDate } from './dateFormat';
 import { countDaysBetween, getYear } from './dates';
 import { getEffectiveRange } from './exceptionEdits';
 import { getRotationDay, isTemporaryException } from './rotations';
 import { getShiftTypeLabel } from './shiftTypes';
 import { formatCount } from './textFormat';
+import { formatShiftTypeTimes } from './timeFormat';
 import type { LocalDate, RotationException, ShiftType } from './types';
 
 /** Null for a permanent exception. */

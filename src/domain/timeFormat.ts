@@ -2,7 +2,7 @@ import { formatShortDate, formatShortWeekday } from './dateFormat';
 import { countDaysBetween } from './dates';
 import type { SegmentTimes } from './segments';
 import { getLocalDate, getLocalTime } from './timeZones';
-import type { Interval, LocalTime } from './types';
+import type { Interval, LocalTime, ShiftType } from './types';
 
 function splitTwelveHourTime(time: LocalTime) {
   const hour = Number(time.slice(0, 2));
@@ -32,6 +32,11 @@ export function formatTimeRange(start: LocalTime, end: LocalTime, hour24: boolea
 export function formatSegmentTimes(segment: SegmentTimes, hour24: boolean): string {
   const suffix = segment.overnight ? ' next day' : '';
   return formatTimeRange(segment.start, segment.end, hour24) + suffix;
+}
+
+/** "06:00–10:00, 14:00–17:00". Empty for a day off. */
+export function formatShiftTypeTimes(shiftType: ShiftType, hour24: boolean): string {
+  return shiftType.map((segment) => formatSegmentTimes(segment, hour24)).join(', ');
 }
 
 /** "19:00 to 07:00 next day", for screen readers. */

@@ -20,6 +20,8 @@ export interface RowProps {
   value?: string;
   /** Controls or markers after the text. They move under it at large text sizes. */
   children?: ReactNode;
+  /** Moves `children` under a short title when both do not fit, instead of breaking the title. */
+  canWrap?: boolean;
   /** A small marker that always stays at the end of the row. */
   accessory?: ReactNode;
   error?: string | null;
@@ -33,14 +35,19 @@ export interface RowProps {
 
 export function Row(props: RowProps) {
   const { title, subtitle, titleColor, icon, leading, value, children, accessory, error } = props;
-  const { onPress, hasChevron = onPress !== undefined, accessibilityLabel } = props;
+  const { onPress, hasChevron = onPress !== undefined, accessibilityLabel, canWrap } = props;
   const isStacked = useLargeText();
 
   const content = (
     <>
       {leading ?? (icon && <Icon glyph={icon} />)}
-      <View style={[styles.body, isStacked && styles.stackedBody]}>
-        <View style={[styles.texts, !isStacked && styles.inlineTexts]}>
+      <View style={[styles.body, isStacked ? styles.stackedBody : canWrap && styles.wrappingBody]}>
+        <View
+          style={[
+            styles.texts,
+            !isStacked && (canWrap ? styles.wrappingTexts : styles.inlineTexts),
+          ]}
+        >
           <Text weight={subtitle === undefined ? 'regular' : 'semibold'} color={titleColor}>
             {title}
           </Text>
@@ -88,6 +95,8 @@ const styles = StyleSheet.create({
   row: { minHeight: 50, flexDirection: 'row', alignItems: 'center', gap: 12 },
   body: { flex: 1, flexDirection: 'row', alignItems: 'center', columnGap: 8 },
   stackedBody: { flexDirection: 'column', alignItems: 'stretch', paddingVertical: 8 },
+  wrappingBody: { flexWrap: 'wrap', paddingVertical: 3 },
+  wrappingTexts: { flexGrow: 1, paddingVertical: 4 },
   texts: { minWidth: 0 },
   inlineTexts: { flex: 1, paddingVertical: 10 },
   inlineValue: { maxWidth: '65%', paddingVertical: 10, textAlign: 'right' },

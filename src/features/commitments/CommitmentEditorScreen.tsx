@@ -124,7 +124,7 @@ function CommitmentEditor({ schedule, navigation, route }: ScreenProps & { sched
         <SwitchRow
           icon={Lock}
           title="Private"
-          subtitle="Still counts as busy, but stays out of exports"
+          subtitle="Counts as busy. Left out of exports"
           isOn={draft.isPrivate}
           onChange={(isPrivate) => setDraft({ ...draft, isPrivate })}
         />

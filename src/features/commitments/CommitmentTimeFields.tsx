@@ -39,7 +39,7 @@ export function CommitmentTimeFields({ draft, errors, onChange }: CommitmentTime
         onChange={(isRepeating) => onChange(setRepeating(draft, isRepeating))}
       />
       <ListCard>
-        <Row title="Starts" error={errors.start}>
+        <Row title="Starts" canWrap error={errors.start}>
           <DateField
             label="Start date"
             value={start.date}
@@ -52,7 +52,7 @@ export function CommitmentTimeFields({ draft, errors, onChange }: CommitmentTime
             onChange={(time) => onChange(moveStart(draft, joinDateTime(start.date, time)))}
           />
         </Row>
-        <Row title="Ends" error={errors.end}>
+        <Row title="Ends" canWrap error={errors.end}>
           <DateField
             label="End date"
             value={end.date}

@@ -12,7 +12,6 @@ import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { createStylesHook } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
-import { useLargeText } from '../../ui/useLargeText';
 import { buildProfileSummary } from './buildProfileSummary';
 import { SwipeToDelete } from './SwipeToDelete';
 import { describeUpcomingDays, UpcomingWeek } from './UpcomingWeek';
@@ -45,7 +44,6 @@ export const ProfileCard = memo(function ProfileCard(props: ProfileCardProps) {
   const nowUtc = useNowUtc();
   const deviceTimeZone = useDeviceTimeZone();
   const { hour24 } = useSettings();
-  const isLargeText = useLargeText();
   const { timeZoneText, days, shiftStatus } = useMemo(
     () => buildProfileSummary(schedule, { nowUtc, deviceTimeZone, hour24 }),
     [schedule, nowUtc, deviceTimeZone, hour24],
@@ -86,16 +84,17 @@ export const ProfileCard = memo(function ProfileCard(props: ProfileCardProps) {
           >
             <View style={[styles.header, profileCount > 1 && styles.headerWithHandle]}>
               <ProfileAvatar profile={profile} />
-              <View style={styles.titles}>
-                <Text variant="large" weight="semibold">
-                  {profile.name}
-                </Text>
-                <Text variant="caption" color="secondaryText">
-                  {timeZoneText}
-                </Text>
-                {isOnWidget && isLargeText && <WidgetBadge />}
+              <View style={styles.identity}>
+                <View style={styles.titles}>
+                  <Text variant="large" weight="semibold">
+                    {profile.name}
+                  </Text>
+                  <Text variant="caption" color="secondaryText">
+                    {timeZoneText}
+                  </Text>
+                </View>
+                {isOnWidget && <WidgetBadge />}
               </View>
-              {isOnWidget && !isLargeText && <WidgetBadge />}
             </View>
             <UpcomingWeek days={days} />
             <View style={styles.status}>
@@ -127,10 +126,17 @@ const useStyles = createStylesHook((colors) => ({
   content: { gap: 12, padding: 14 },
   header: { flexDirection: 'row', alignItems: 'flex-start', gap: 12 },
   headerWithHandle: { paddingRight: 36 },
-  titles: { flex: 1 },
+  // The badge moves under a long name.
+  identity: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 8,
+    rowGap: 4,
+  },
+  titles: { flexGrow: 1, flexShrink: 1 },
   badge: {
-    alignSelf: 'flex-start',
-    marginTop: 9,
     paddingHorizontal: 9,
     paddingVertical: 2,
     borderRadius: RADII.round,

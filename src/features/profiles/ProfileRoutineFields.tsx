@@ -38,7 +38,7 @@ export function ProfileRoutineFields({ profile, errors, onChange }: ProfileRouti
     <>
       <Section title="Sleep">
         <ListCard>
-          <Row icon={Bed} title="Usually" error={errors.sleepStart ?? errors.sleepEnd}>
+          <Row icon={Bed} title="Usually" canWrap error={errors.sleepStart ?? errors.sleepEnd}>
             <TimeField
               label="Sleep starts"
               value={profile.sleepStart}

@@ -128,7 +128,7 @@ export function ProfileUpdatePreview(props: ProfileUpdatePreviewProps) {
               <ListCard>
                 <Row
                   leading={<ProfileAvatar profile={profile} />}
-                  title={`${profile.name} is already on this phone`}
+                  title={`“${profile.name}” is already on this phone`}
                   subtitle="Update keeps the name, colour, privacy, notes and private titles that you have here."
                 />
               </ListCard>

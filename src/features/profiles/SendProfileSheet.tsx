@@ -30,11 +30,7 @@ export function SendProfileSheet({ schedule, onClose }: { schedule: Schedule; on
   }
 
   return (
-    <Sheet
-      title={`Send ${name}`}
-      subtitle="They open the file in this app, with Import a profile."
-      onClose={onClose}
-    >
+    <Sheet title={`Send “${name}”`} subtitle="For someone who also has this app" onClose={onClose}>
       <ListCard>
         <Row
           icon={Check}

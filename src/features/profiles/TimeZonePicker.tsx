@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import Check from 'lucide-react-native/icons/check';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -84,16 +84,22 @@ export function TimeZonePicker({ selectedTimeZone, onSelect, onClose }: TimeZone
     [searchIndex, deferredQuery],
   );
   const selectedName = getCurrentTimeZoneName(selectedTimeZone);
+  const listRef = useRef<FlashListRef<TimeZoneOption>>(null);
+
+  function changeQuery(text: string) {
+    setQuery(text);
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }
 
   return (
     <FullScreenModal label="Time zone" onClose={onClose}>
       <Screen isScrollable={false} header={<ModalHeader title="Time zone" onClose={onClose} />}>
         <View style={styles.search}>
-          <SearchField label="Search city or country" value={query} onChangeText={setQuery} />
+          <SearchField label="Search city or country" value={query} onChangeText={changeQuery} />
         </View>
         <FlashList
-          // A new list starts at its best match, wherever the previous one was scrolled to.
-          key={deferredQuery}
+          ref={listRef}
+          maintainVisibleContentPosition={{ disabled: true }}
           data={options}
           keyExtractor={({ timeZone }) => timeZone}
           keyboardShouldPersistTaps="handled"
