@@ -111,7 +111,11 @@ test('refuses a newer version before it looks at the content', () => {
 describe('invalid data', () => {
   test.each([
     ['version', '1', '"version" must be the number 1.'],
-    ['exportedAt', 'yesterday', '"exportedAt" is not a date and time.'],
+    [
+      'exportedAt',
+      'yesterday',
+      '"exportedAt": It must be a date and time written as 2026-03-12T09:41:00Z.',
+    ],
     ['notes', undefined, '"notes" is missing.'],
     ['notes', {}, 'The notes are not a list.'],
     ['notes', [null], 'Note 1: It must be a set of fields in curly brackets.'],
@@ -135,7 +139,10 @@ describe('invalid data', () => {
     ['profiles', 'isPrivate', 'yes', 'Profile 1, "isPrivate": It must be true or false.'],
     ['profiles', 'timeZone', 'Mars/Base', 'Pick a time zone that this phone knows.'],
     ['profiles', 'id', household.profiles[1].id, 'Profile 2 has the same id as an earlier one.'],
-    ['rotations', 'anchorDate', '2026-02-30', 'Pick a real date from 1980 to 2100.'],
+    ['rotations', 'anchorDate', '2026-02-30', 'It must be a real date from 1980 to 2100'],
+    ['rotations', 'anchorDate', '02/03/2026', 'written as 2026-03-31.'],
+    ['segments', 'start', '7:00', 'written as 07:00.'],
+    ['commitments', 'start', '2026-03-12T10:00:00', 'written as 2026-03-31T19:00.'],
     ['rotations', 'profileId', 'x', 'Rotation 1 belongs to a profile that is not in the file.'],
     ['segments', 'rotationId', 'x', 'Shift 1 belongs to a rotation that is not in the file.'],
     [

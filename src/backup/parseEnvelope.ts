@@ -1,6 +1,6 @@
 import { type } from 'arktype';
 
-import { TimestampType } from '../domain/validation/fieldTypes';
+import { TIMESTAMP_MESSAGE, TimestampType } from '../domain/validation/fieldTypes';
 import {
   BACKUP_FORMAT,
   createFileError,
@@ -64,7 +64,7 @@ export function parseEnvelope(
     return createFileError('invalidData', `${formatFieldName(unknownKey)} is not a known field.`);
   }
   if (!TimestampType.allows(file.exportedAt)) {
-    return createFileError('invalidData', '"exportedAt" is not a date and time.');
+    return createFileError('invalidData', `"exportedAt": ${TIMESTAMP_MESSAGE}.`);
   }
   return { ok: true, data: file };
 }

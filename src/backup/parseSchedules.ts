@@ -3,6 +3,7 @@ import { getEffectivePeriodKey } from '../domain/rotations';
 import type { Schedule } from '../domain/types';
 import { commitmentValidator } from '../domain/validation/commitmentValidator';
 import type { Validator } from '../domain/validation/createValidator';
+import { DATE_MESSAGE, DATE_TIME_MESSAGE, TIME_MESSAGE } from '../domain/validation/fieldTypes';
 import { noteValidator } from '../domain/validation/noteValidator';
 import { profileValidator } from '../domain/validation/profileValidator';
 import { findCycleError, rotationRecordValidator } from '../domain/validation/rotationValidator';
@@ -10,6 +11,16 @@ import { segmentValidator } from '../domain/validation/segmentValidator';
 import { createFileError, formatFieldName, type FileResult } from './fileFormat';
 
 type RecordLists = Record<keyof ScheduleRecords, unknown>;
+
+/** An editor has pickers for these values. In a file, the usual cause is how one is written. */
+const FILE_MESSAGES_BY_EDITOR_MESSAGE = new Map([
+  [DATE_MESSAGE, 'It must be a real date from 1980 to 2100, written as 2026-03-31'],
+  [
+    DATE_TIME_MESSAGE,
+    'It must be a real date and time from 1980 to 2100, written as 2026-03-31T19:00',
+  ],
+  [TIME_MESSAGE, 'It must be a time from 00:00 to 23:59, written as 07:00'],
+]);
 
 /** `subject` names the record for the user, such as "Profile 2". */
 export function parseRecord<Entity>(
@@ -20,7 +31,8 @@ export function parseRecord<Entity>(
   const result = validator.parse(input);
   if (result.ok) return { ok: true, data: result.value };
   const location = result.field === '' ? subject : `${subject}, ${formatFieldName(result.field)}`;
-  return createFileError('invalidData', `${location}: ${result.message}.`);
+  const message = FILE_MESSAGES_BY_EDITOR_MESSAGE.get(result.message) ?? result.message;
+  return createFileError('invalidData', `${location}: ${message}.`);
 }
 
 function parseRecordList<Entity extends { id: string }>(

@@ -13,6 +13,7 @@ import {
   BOOLEAN_MESSAGE,
   createRequiredTextType,
   DATE_MESSAGE,
+  DATE_TIME_MESSAGE,
   DateTimeType,
   DateType,
   ID_MESSAGE,
@@ -35,8 +36,6 @@ const CommitmentInput = type({
   'note?': OptionalNoteType,
   isPrivate: 'boolean',
 });
-
-const DATE_TIME_MESSAGE = 'Pick a real date and time from 1980 to 2100';
 
 function findRuleErrors(commitment: Commitment): FieldErrors<Commitment> {
   const errors: FieldErrors<Commitment> = {};

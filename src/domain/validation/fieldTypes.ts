@@ -8,6 +8,8 @@ import type { LocalDate, LocalDateTime } from '../types';
 export const ID_MESSAGE = 'An id has 1 to 100 letters, digits or dashes';
 export const BOOLEAN_MESSAGE = 'It must be true or false';
 export const DATE_MESSAGE = 'Pick a real date from 1980 to 2100';
+export const DATE_TIME_MESSAGE = 'Pick a real date and time from 1980 to 2100';
+export const TIMESTAMP_MESSAGE = 'It must be a date and time written as 2026-03-12T09:41:00Z';
 export const TIME_MESSAGE = 'Pick a time from 00:00 to 23:59';
 
 export function isSupportedDate(text: string): text is LocalDate {

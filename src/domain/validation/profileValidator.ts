@@ -11,6 +11,7 @@ import {
   IdType,
   removeUnstorableCharacters,
   TIME_MESSAGE,
+  TIMESTAMP_MESSAGE,
   TimestampType,
   TimeType,
 } from './fieldTypes';
@@ -33,7 +34,6 @@ const ProfileInput = type({
 });
 
 const TRAVEL_MESSAGE = `Travel can take 0 to ${MAX_TRAVEL_MIN} minutes`;
-const TIMESTAMP_MESSAGE = 'It must be a date and time such as 2026-03-12T09:41:00Z';
 
 export const profileValidator = createValidator<typeof ProfileInput.infer, Profile>({
   schema: ProfileInput,
