@@ -48,5 +48,5 @@ const useStyles = createStylesHook((colors) => ({
   track: { flexDirection: 'row', borderRadius: RADII.cell + 2, backgroundColor: colors.fill },
   target: { flex: 1, minHeight: MIN_TOUCH_SIZE, padding: 3 },
   segment: { flexGrow: 1, padding: 4, justifyContent: 'center', borderRadius: RADII.cell - 1 },
-  selected: { backgroundColor: colors.surface },
+  selected: { backgroundColor: colors.raisedFill },
 }));

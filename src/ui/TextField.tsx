@@ -75,6 +75,6 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
   },
   prominent: { fontSize: TEXT_VARIANTS.heading.fontSize, fontWeight: '700' },
-  multiline: { minHeight: 96, textAlignVertical: 'top' },
+  multiline: { minHeight: 96, marginTop: 8, paddingTop: 2, textAlignVertical: 'top' },
   counter: { textAlign: 'right', paddingBottom: 8 },
 });

@@ -5,7 +5,6 @@ import { CommitmentMarkers, listCommitmentMarkerLabels } from '../../components/
 import { ShiftIconTile } from '../../components/ShiftIcon';
 import { formatLongDate, formatShortDate } from '../../domain/dateFormat';
 import { getSegmentLabel } from '../../domain/segments';
-import { truncateMiddle } from '../../domain/textFormat';
 import { formatInterval } from '../../domain/timeFormat';
 import { formatTimeZoneLabel } from '../../domain/timeZoneNames';
 import { getLocalDate } from '../../domain/timeZones';
@@ -13,11 +12,9 @@ import { useStackNavigation } from '../../navigation/routes';
 import { useDeviceTimeZone, useSettings } from '../../store/plannerContext';
 import { RADII } from '../../theme/metrics';
 import { IconTile } from '../../ui/Icon';
-import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
+import { Touchable } from '../../ui/Touchable';
 import type { AgendaEntry } from './buildAgenda';
-
-const MAX_SHOWN_NAME_LENGTH = 11;
 
 function formatEntryTimes(entry: AgendaEntry, deviceTimeZone: string, hour24: boolean): string {
   const { timeZone } = entry.profile;
@@ -36,33 +33,52 @@ export function AgendaEntryRow({ entry, hasName }: { entry: AgendaEntry; hasName
   const title = isShift ? getSegmentLabel(entry.segment) : entry.commitment.title;
   const markerLabels = isShift ? [] : listCommitmentMarkerLabels(entry.commitment);
 
+  const labelParts = [formatLongDate(date), profile.name, title, times, ...markerLabels];
+
   return (
-    <Row
-      leading={
-        isShift ? <ShiftIconTile segment={entry.segment} /> : <IconTile glyph={CalendarClock} />
-      }
-      title={title}
-      subtitle={times}
-      hasChevron={false}
-      accessibilityLabel={[formatLongDate(date), profile.name, title, times, ...markerLabels].join(
-        ', ',
-      )}
+    <Touchable
+      aria-label={labelParts.join(', ')}
       onPress={() => navigation.navigate('DayDetail', { profileId: profile.id, date })}
+      style={styles.row}
     >
-      {!isShift && <CommitmentMarkers commitment={entry.commitment} />}
-      {hasName && (
-        <View style={styles.owner}>
-          <View style={[styles.dot, { backgroundColor: profile.color }]} />
-          <Text variant="caption" color="secondaryText">
-            {truncateMiddle(profile.name, MAX_SHOWN_NAME_LENGTH)}
+      {isShift ? <ShiftIconTile segment={entry.segment} /> : <IconTile glyph={CalendarClock} />}
+      <View style={styles.texts}>
+        <View style={styles.line}>
+          <Text weight="semibold" style={styles.shrinkable}>
+            {title}
           </Text>
+          {hasName && (
+            <View style={styles.owner}>
+              <View style={[styles.dot, { backgroundColor: profile.color }]} />
+              <Text variant="caption" color="secondaryText" style={styles.shrinkable}>
+                {profile.name}
+              </Text>
+            </View>
+          )}
         </View>
-      )}
-    </Row>
+        <View style={styles.line}>
+          <Text variant="caption" color="secondaryText" style={styles.shrinkable}>
+            {times}
+          </Text>
+          {!isShift && <CommitmentMarkers commitment={entry.commitment} />}
+        </View>
+      </View>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  owner: { flexDirection: 'row', alignItems: 'center', gap: 5 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 10 },
+  texts: { flex: 1 },
+  // The second item moves under the first when both do not fit.
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 8,
+  },
+  shrinkable: { flexShrink: 1 },
+  owner: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 5 },
   dot: { width: 8, height: 8, borderRadius: RADII.round },
 });

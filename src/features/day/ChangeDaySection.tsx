@@ -2,15 +2,16 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Plus from 'lucide-react-native/icons/plus';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { ShiftTypeChips } from '../../components/ShiftTypeChips';
+import { addDays } from '../../domain/dates';
 import { assignShift, revertDayToRotation } from '../../domain/exceptionEdits';
 import { MAX_SEGMENTS_PER_DAY } from '../../domain/limits';
-import { hasRepeatingShifts } from '../../domain/rotations';
-import { getShiftTypeLabel, listShiftTypes } from '../../domain/shiftTypes';
-import type { LocalDate, Schedule, ShiftType } from '../../domain/types';
+import { hasRepeatingShifts, listRotationDays } from '../../domain/rotations';
+import { getShiftTypeLabel, listDistinctShiftTypes, listShiftTypes } from '../../domain/shiftTypes';
+import type { LocalDate, Rotation, Schedule, ShiftType } from '../../domain/types';
 import { useStackNavigation } from '../../navigation/routes';
 import { useServices } from '../../store/plannerContext';
 import { Chip, ChipGroup } from '../../ui/Chip';
@@ -25,15 +26,26 @@ interface ChangeDaySectionProps {
   day: ProfileDay;
 }
 
+/** The shifts worked within this many days of the date are offered first. */
+const NEARBY_DAY_COUNT = 35;
+
+function listShiftTypeChoices(rotations: readonly Rotation[], date: LocalDate) {
+  const range = { from: addDays(date, -NEARBY_DAY_COUNT), to: addDays(date, NEARBY_DAY_COUNT) };
+  const nearbyDays = listRotationDays(rotations, range).map(({ segments }) => segments);
+  return { nearbyTypes: listDistinctShiftTypes(nearbyDays), allTypes: listShiftTypes(rotations) };
+}
+
 export function ChangeDaySection({ schedule, date, day }: ChangeDaySectionProps) {
   const navigation = useStackNavigation();
   const { generateId } = useServices();
   const { colors } = useTheme();
   const applyChange = useDayChange(schedule);
-  const shiftTypes = useMemo(
-    () => [[], ...listShiftTypes(schedule.rotations)],
-    [schedule.rotations],
+  const [isShowingAll, setIsShowingAll] = useState(false);
+  const { nearbyTypes, allTypes } = useMemo(
+    () => listShiftTypeChoices(schedule.rotations, date),
+    [schedule.rotations, date],
   );
+  const shownTypes = isShowingAll || nearbyTypes.length === 0 ? allTypes : nearbyTypes;
   const params = { profileId: schedule.profile.id, date };
   const swatch = { text: colors.accent, tint: colors.surface };
   const segmentCount = day.shiftType.length;
@@ -55,10 +67,13 @@ export function ChangeDaySection({ schedule, date, day }: ChangeDaySectionProps)
       <View>
         <ChipGroup label="Shift">
           <ShiftTypeChips
-            shiftTypes={shiftTypes}
+            shiftTypes={[[], ...shownTypes]}
             selected={day.isUnknown ? null : day.shiftType}
             onSelect={selectShiftType}
           />
+          {shownTypes.length < allTypes.length && (
+            <Chip label="More shifts" swatch={swatch} onPress={() => setIsShowingAll(true)} />
+          )}
           <Chip
             label="Other times…"
             swatch={swatch}

@@ -54,6 +54,14 @@ test('takes a day off with one tap', async () => {
   expect(await readLabels(app, '2026-03-12')).toEqual([]);
 });
 
+test('offers the shifts of a later rotation on request', async () => {
+  await openDayDetail(readHousehold(), 'Thursday 12 March');
+
+  await userEvent.press(screen.getByRole('button', { name: 'More shifts' }));
+
+  expect(screen.getByRole('radio', { name: 'Early, 06:00 to 14:00' })).toBeOnTheScreen();
+});
+
 test('keeps the day and says so when the write fails', async () => {
   const app = await openDayDetail(readHousehold(), 'Thursday 12 March');
   app.failures.add('databaseWrite');

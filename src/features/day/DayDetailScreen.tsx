@@ -49,6 +49,10 @@ export function DayDetailScreen({ navigation, route }: StackScreenProps<'DayDeta
     [schedules, profileId, date],
   );
   const single = groups.length === 1 ? groups[0] : undefined;
+  // With several profiles the list is long, so the buttons come before it.
+  const addButtons = (
+    <AddEntryButtons profiles={groups.map(({ profile }) => profile)} date={date} />
+  );
 
   return (
     <Sheet
@@ -60,6 +64,7 @@ export function DayDetailScreen({ navigation, route }: StackScreenProps<'DayDeta
       }
       onClose={navigation.goBack}
     >
+      {!single && addButtons}
       {groups.map(({ profile, day }) => (
         <ProfileDayCard
           key={profile.id}
@@ -79,7 +84,7 @@ export function DayDetailScreen({ navigation, route }: StackScreenProps<'DayDeta
         />
       ))}
       {single && <ChangeDaySection schedule={single.schedule} date={date} day={single.day} />}
-      <AddEntryButtons profiles={groups.map(({ profile }) => profile)} date={date} />
+      {single && addButtons}
     </Sheet>
   );
 }

@@ -49,7 +49,7 @@ export function FilesSection() {
         <Row
           leading={<IconTile glyph={ArchiveRestore} swatch={swatch} />}
           title="Restore a backup"
-          subtitle="See what it holds before anything changes"
+          subtitle="See what it holds first"
           accessory={isPicking && spinner}
           hasChevron={!isPicking}
           onPress={startRestore}
