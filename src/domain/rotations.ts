@@ -1,5 +1,6 @@
 import { compareStrings } from './collections';
 import { countDaysBetween, getEarlierDate, getLaterDate, listDates } from './dates';
+import { MIN_DATE } from './limits';
 import type {
   DateRange,
   LocalDate,
@@ -113,7 +114,7 @@ export function getRotationDay(rotations: readonly Rotation[], date: LocalDate):
 /** True when the base rotation or a permanent exception has a shift. */
 export function hasRepeatingShifts(rotations: readonly Rotation[]): boolean {
   return rotations.some(
-    (rotation) => !isTemporaryException(rotation) && rotation.segments.length > 0,
+    ({ effectiveUntil, segments }) => effectiveUntil === null && segments.length > 0,
   );
 }
 
@@ -122,13 +123,15 @@ export function hasRepeatingShifts(rotations: readonly Rotation[]): boolean {
  * dates are unknown rather than free. Returns null when every date is known.
  */
 export function getLastKnownDate(rotations: readonly Rotation[]): LocalDate | null {
-  if (hasRepeatingShifts(rotations)) return null;
-  if (!rotations.some(({ segments }) => segments.length > 0)) return null;
-  let lastDate: LocalDate | null = null;
-  for (const { effectiveUntil } of rotations) {
-    if (effectiveUntil !== null && (lastDate === null || effectiveUntil > lastDate)) {
-      lastDate = effectiveUntil;
+  let lastDate = MIN_DATE;
+  let hasShift = false;
+  // One pass, because every screen calls this and a profile can have thousands of exceptions.
+  for (const { effectiveUntil, segments } of rotations) {
+    if (segments.length > 0) {
+      if (effectiveUntil === null) return null;
+      hasShift = true;
     }
+    if (effectiveUntil !== null && effectiveUntil > lastDate) lastDate = effectiveUntil;
   }
-  return lastDate;
+  return hasShift ? lastDate : null;
 }
