@@ -23,6 +23,12 @@ interface ShiftBadgesProps {
 const CHARACTER_WIDTH = 6.6;
 const ICON_SIZE = 10;
 
+/** Shortens "11:30am" to "11:30a" where it would not fit. */
+function formatStartTime({ start }: SegmentDefinition, hour24: boolean, width: number): string {
+  const time = formatCompactTime(start, hour24);
+  return time.length * CHARACTER_WIDTH > width ? time.replace(/m$/, '') : time;
+}
+
 function BadgeLabel({
   segment,
   width,
@@ -68,7 +74,7 @@ export function ShiftBadges({ shiftType, hour24, width, isMuted = false }: Shift
               numberOfLines={1}
               style={[styles.time, { color: text }]}
             >
-              {formatCompactTime(segment.start, hour24)}
+              {formatStartTime(segment, hour24, width)}
             </Text>
           </View>
         );
@@ -83,5 +89,5 @@ const styles = StyleSheet.create({
   splitBadge: { borderRadius: 5 },
   label: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 2 },
   labelText: { flexShrink: 1 },
-  time: { lineHeight: 13 },
+  time: { lineHeight: 13, letterSpacing: -0.3 },
 });

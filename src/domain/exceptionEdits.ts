@@ -189,3 +189,9 @@ export function revertDayToRotation(
   }
   return { ...schedule, rotations };
 }
+
+/** Returns the notes of the rotations that `before` has and `after` lacks. */
+export function listRemovedNotes(before: Schedule, after: Schedule): string[] {
+  const remainingIds = new Set(after.rotations.map(({ id }) => id));
+  return before.rotations.flatMap(({ id, note }) => (note && !remainingIds.has(id) ? note : []));
+}

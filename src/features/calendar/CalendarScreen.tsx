@@ -6,6 +6,7 @@ import Animated from 'react-native-reanimated';
 
 import { NoProfilesScreen } from '../../components/NoProfilesScreen';
 import { ProfileRadioChips } from '../../components/ProfileChips';
+import { ProfilePickerSheet } from '../../components/ProfilePickerSheet';
 import { getYear, getYearMonth } from '../../domain/dates';
 import type { LocalDate } from '../../domain/types';
 import type { TabScreenProps } from '../../navigation/routes';
@@ -20,7 +21,6 @@ import { MonthTitle } from './MonthTitle';
 import { MonthToolbar } from './MonthToolbar';
 import { NextShiftCard } from './NextShiftCard';
 import { NoShiftsCard } from './NoShiftsCard';
-import { ProfilePickerSheet } from './ProfilePickerSheet';
 import { SharedTimeCard } from './SharedTimeCard';
 import { useCalendarSelection } from './useCalendarSelection';
 import { useMonthGrid } from './useMonthGrid';
@@ -42,6 +42,9 @@ function MonthView({ navigation, route }: TabScreenProps<'Calendar'>) {
   const { gesture, animatedStyle, isSwiping } = useMonthSwipe(month, setMonth);
   const profileId = schedule?.profile.id ?? null;
   const hasShifts = schedule?.rotations.some(({ segments }) => segments.length > 0);
+  const hasUnknownDay = cells.some(({ profileDays }) =>
+    profileDays.some(({ status }) => status === 'unknown'),
+  );
 
   const openDay = useCallback(
     (date: LocalDate) => {
@@ -89,7 +92,10 @@ function MonthView({ navigation, route }: TabScreenProps<'Calendar'>) {
         <Animated.View style={[styles.content, animatedStyle]}>
           <MonthGrid cells={cells} today={today} gesture={gesture} onPressDate={openDay} />
         </Animated.View>
-        <GridCaption schedules={shownSchedules} cells={cells} />
+        <GridCaption
+          schedules={shownSchedules}
+          legend={hasUnknownDay ? '? means not entered yet' : null}
+        />
         <View style={[styles.inset, styles.card]}>
           {!schedule && <SharedTimeCard schedules={schedules} />}
           {schedule && hasShifts && <NextShiftCard schedule={schedule} month={month} />}
@@ -104,7 +110,7 @@ function MonthView({ navigation, route }: TabScreenProps<'Calendar'>) {
       {pendingRoute && (
         <ProfilePickerSheet
           title={PROFILE_QUESTIONS[pendingRoute]}
-          schedules={schedules}
+          profiles={schedules.map(({ profile }) => profile)}
           onSelect={(id) => openProfileRoute(pendingRoute, id)}
           onClose={() => setPendingRoute(null)}
         />

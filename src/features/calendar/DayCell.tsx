@@ -81,7 +81,7 @@ function UnmemoizedDayCell({ cell, isToday, isSelected, hour24, width, onPress }
       <View
         style={[
           styles.cell,
-          isInMonth && (isUnknown ? styles.unknownCell : styles.knownCell),
+          isInMonth && !isUnknown && styles.knownCell,
           isInMonth && isSharedDayOff && styles.sharedDayOffCell,
           isSelected && styles.selectedCell,
         ]}
@@ -103,6 +103,7 @@ function UnmemoizedDayCell({ cell, isToday, isSelected, hour24, width, onPress }
           <DayTimeline spans={spans} height={4} />
         </View>
       </View>
+      {isInMonth && isUnknown && <View style={styles.unknownOutline} />}
       {(isToday || isSelected) && <View style={styles.ring} />}
     </Touchable>
   );
@@ -119,7 +120,13 @@ const useStyles = createStylesHook((colors) => ({
   target: { flex: 1, padding: CELL_MARGIN },
   cell: { flex: 1, paddingHorizontal: CELL_PADDING, borderRadius: RADII.cell },
   knownCell: { backgroundColor: colors.surface },
-  unknownCell: { backgroundColor: colors.fill },
+  unknownOutline: {
+    position: 'absolute',
+    inset: CELL_MARGIN,
+    borderRadius: RADII.cell,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
   sharedDayOffCell: { backgroundColor: colors.freeTint },
   selectedCell: { backgroundColor: colors.accentTint },
   ring: {
@@ -156,6 +163,6 @@ const useStyles = createStylesHook((colors) => ({
     borderStyle: 'dashed',
     borderColor: colors.sleep,
   },
-  timeline: { marginHorizontal: 2, marginTop: 3, marginBottom: 3 },
+  timeline: { marginHorizontal: 3, marginTop: 2, marginBottom: 4 },
   mutedTimeline: { opacity: 0.4 },
 }));

@@ -28,8 +28,8 @@ const DAY_GAP = 1;
 function createDayStyles({ colors, palette }: Theme, daySize: number) {
   const base: TextStyle = {
     width: daySize,
-    height: daySize + 3,
-    lineHeight: daySize + 3,
+    height: daySize + 2,
+    lineHeight: daySize + 2,
     fontSize: Math.min(13, Math.round(daySize * 0.62)),
     letterSpacing: -0.3,
     textAlign: 'center',

@@ -6,27 +6,29 @@ import { hasRepeatingShifts } from '../../domain/rotations';
 import { isSameShiftType } from '../../domain/shiftTypes';
 import type { LocalDate, Schedule, ShiftType, YearMonth } from '../../domain/types';
 import { useStackNavigation, type StackScreenProps } from '../../navigation/routes';
-import { useSchedule } from '../../store/plannerContext';
-import { MIN_TOUCH_SIZE, RADII, SCREEN_MARGIN } from '../../theme/metrics';
+import { useSchedule, useTodayInZone } from '../../store/plannerContext';
+import { MIN_TOUCH_SIZE } from '../../theme/metrics';
 import { Button } from '../../ui/Button';
 import { Screen } from '../../ui/Screen';
 import { TabHeader } from '../../ui/TabHeader';
-import { Text } from '../../ui/Text';
 import { EditableMonthGrid } from './EditableMonthGrid';
 import { GridCaption } from './GridCaption';
 import { listOfferedShiftTypes } from './listOfferedShiftTypes';
+import { MonthEditorHint } from './MonthEditorHint';
 import { WeekdayHeader } from './MonthGrid';
 import { MonthStepButton } from './MonthStepButton';
 import { MonthTitle } from './MonthTitle';
 import { ShiftPalette } from './ShiftPalette';
 import { useMonthGrid } from './useMonthGrid';
-import { useProfileToday } from './useProfileToday';
 import { useShiftAssignment } from './useShiftAssignment';
+
+const UNKNOWN_DAYS_LEGEND = 'Days after your last entry stay unknown (?)';
 
 function MonthEditor({ schedule, initialMonth }: { schedule: Schedule; initialMonth: YearMonth }) {
   const navigation = useStackNavigation();
   const { profile, rotations } = schedule;
-  const today = useProfileToday(profile);
+  const hasRotation = hasRepeatingShifts(rotations);
+  const today = useTodayInZone(profile.timeZone);
   const [month, setMonth] = useState(initialMonth);
   // Listed once, so that the chips stay where they are while dates change.
   const [shiftTypes, setShiftTypes] = useState(() => listOfferedShiftTypes(rotations, month));
@@ -56,7 +58,7 @@ function MonthEditor({ schedule, initialMonth }: { schedule: Schedule; initialMo
       <ShiftPalette
         shiftTypes={shiftTypes}
         selected={selectedType}
-        hasRotation={hasRepeatingShifts(rotations)}
+        hasRotation={hasRotation}
         onSelect={setSelectedType}
         onCreate={addShiftType}
       />
@@ -81,18 +83,11 @@ function MonthEditor({ schedule, initialMonth }: { schedule: Schedule; initialMo
   return (
     <Screen isScrollable={false} header={header} footer={footer}>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-        <View style={styles.hint}>
-          <View style={[styles.dot, { backgroundColor: profile.color }]} />
-          <Text color="secondaryText" maxFontSizeMultiplier={1.4} style={styles.hintText}>
-            <Text weight="semibold" maxFontSizeMultiplier={1.4}>
-              {profile.name}
-            </Text>
-            {' · Tap dates, or drag across them'}
-          </Text>
-        </View>
+        <MonthEditorHint profile={profile} shiftType={selectedType} hasRotation={hasRotation} />
         <WeekdayHeader />
         <EditableMonthGrid cells={cells} today={today} onSelectDates={assignSelectedType} />
-        <GridCaption schedules={schedules} cells={cells} />
+        {/* Shown from the start, so that the first tap does not resize the rows. */}
+        <GridCaption schedules={schedules} legend={hasRotation ? null : UNKNOWN_DAYS_LEGEND} />
       </ScrollView>
     </Screen>
   );
@@ -106,15 +101,6 @@ export function MonthEditorScreen({ route }: StackScreenProps<'MonthEditor'>) {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingBottom: 6 },
-  hint: {
-    minHeight: 28,
-    paddingHorizontal: SCREEN_MARGIN,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 8,
-  },
-  dot: { width: 10, height: 10, borderRadius: RADII.round },
-  hintText: { flex: 1 },
   actions: { flexDirection: 'row', gap: 8 },
   action: { flex: 1, minHeight: MIN_TOUCH_SIZE },
 });

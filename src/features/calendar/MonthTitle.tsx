@@ -17,7 +17,7 @@ interface MonthTitleProps {
 }
 
 /** Below this width in points, "September 2026" at title size leaves no room for two buttons. */
-const MIN_WIDTH_FOR_TITLE_SIZE = 360;
+const MIN_WIDTH_FOR_TITLE_SIZE = 375;
 
 /** Opens the month picker. */
 export function MonthTitle({ month, onChange }: MonthTitleProps) {
@@ -25,7 +25,7 @@ export function MonthTitle({ month, onChange }: MonthTitleProps) {
   const { width } = useWindowDimensions();
   const textProps = {
     variant: width < MIN_WIDTH_FOR_TITLE_SIZE ? 'heading' : 'title',
-    maxFontSizeMultiplier: 1.05,
+    maxFontSizeMultiplier: 1,
   } as const;
 
   function selectMonth(selectedMonth: YearMonth) {

@@ -5,7 +5,6 @@ import { View } from 'react-native';
 import { ShiftIconTile } from '../../components/ShiftIcon';
 import { formatMonthName } from '../../domain/dateFormat';
 import { getMonthRange } from '../../domain/dates';
-import { hasRepeatingShifts } from '../../domain/rotations';
 import { listScheduleDays } from '../../domain/scheduleDays';
 import { findCurrentOrNextShift } from '../../domain/shifts';
 import { formatCount } from '../../domain/textFormat';
@@ -24,11 +23,16 @@ import { useLargeText } from '../../ui/useLargeText';
 import { describeNextShift } from './describeNextShift';
 import { TotalsSheet } from './TotalsSheet';
 
-function NextShiftRow({ schedule }: { schedule: Schedule }) {
+interface NextShiftCardProps {
+  schedule: Schedule;
+  month: YearMonth;
+}
+
+function NextShiftRow({ schedule, month }: NextShiftCardProps) {
   const navigation = useStackNavigation();
   const nowUtc = useNowUtc();
   const { hour24 } = useSettings();
-  const { profile, rotations } = schedule;
+  const { profile } = schedule;
   const shift = useMemo(() => findCurrentOrNextShift(schedule, nowUtc), [schedule, nowUtc]);
 
   if (!shift) {
@@ -36,7 +40,9 @@ function NextShiftRow({ schedule }: { schedule: Schedule }) {
       <Row
         leading={<IconTile glyph={CalendarOff} />}
         title="No upcoming shifts"
-        subtitle={hasRepeatingShifts(rotations) ? 'Every day ahead is off' : 'Paint the next ones'}
+        subtitle="Tap to paint the next ones"
+        hasChevron={false}
+        onPress={() => navigation.navigate('MonthEditor', { profileId: profile.id, month })}
       />
     );
   }
@@ -51,7 +57,7 @@ function NextShiftRow({ schedule }: { schedule: Schedule }) {
 }
 
 /** The current or next shift, beside the totals of `month`. */
-export function NextShiftCard({ schedule, month }: { schedule: Schedule; month: YearMonth }) {
+export function NextShiftCard({ schedule, month }: NextShiftCardProps) {
   const styles = useStyles();
   const isStacked = useLargeText();
   const [isTotalsOpen, setIsTotalsOpen] = useState(false);
@@ -65,7 +71,7 @@ export function NextShiftCard({ schedule, month }: { schedule: Schedule; month: 
   return (
     <Card style={[styles.card, !isStacked && styles.inlineCard]}>
       <View style={!isStacked && styles.inlineShift}>
-        <NextShiftRow schedule={schedule} />
+        <NextShiftRow schedule={schedule} month={month} />
       </View>
       <Touchable
         aria-label={`Totals for ${formatMonthName(month)}, ${hoursText}, ${shiftCountText}`}
@@ -88,7 +94,7 @@ export function NextShiftCard({ schedule, month }: { schedule: Schedule; month: 
 
 const useStyles = createStylesHook((colors) => ({
   card: { paddingVertical: 2, paddingLeft: 11 },
-  inlineCard: { flexDirection: 'row', gap: 4 },
+  inlineCard: { flexDirection: 'row', gap: 10 },
   inlineShift: { flex: 1 },
   inlineTotals: { minWidth: 56, alignItems: 'flex-end', justifyContent: 'center' },
   stackedTotals: {

@@ -15,7 +15,7 @@ export function NoShiftsCard({ profileId, month }: { profileId: string; month: Y
           No shifts yet
         </Text>
         <Text variant="caption" color="secondaryText">
-          Choose a repeating rotation, or paint shifts day by day.
+          Repeat a pattern, or enter each day yourself.
         </Text>
       </View>
       <View style={styles.actions}>

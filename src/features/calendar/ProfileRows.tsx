@@ -65,5 +65,5 @@ const styles = StyleSheet.create({
     borderRadius: 5,
   },
   changedRow: { borderWidth: 1, borderStyle: 'dashed' },
-  label: { lineHeight: 13, textAlign: 'center' },
+  label: { paddingHorizontal: 1, lineHeight: 13, textAlign: 'center' },
 });

@@ -8,7 +8,7 @@ import { getYear } from '../../domain/dates';
 import { MAX_DATE, MIN_DATE } from '../../domain/limits';
 import type { Schedule, YearMonth } from '../../domain/types';
 import type { StackScreenProps } from '../../navigation/routes';
-import { useSchedule, useSettings } from '../../store/plannerContext';
+import { useSchedule, useSettings, useTodayInZone } from '../../store/plannerContext';
 import { SCREEN_MARGIN } from '../../theme/metrics';
 import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
@@ -19,7 +19,6 @@ import { buildYearGrid } from './buildYearGrid';
 import { GRID_MARGIN } from './gridLayout';
 import { MiniMonth } from './MiniMonth';
 import { TotalsCard } from './TotalsCard';
-import { useProfileToday } from './useProfileToday';
 import { YearLegend } from './YearLegend';
 
 interface YearContentProps {
@@ -34,7 +33,7 @@ const MIN_WIDTH_FOR_THREE_COLUMNS = 360;
 
 function YearContent({ schedule, year, onOpenMonth }: YearContentProps) {
   const { weekStart } = useSettings();
-  const today = useProfileToday(schedule.profile);
+  const today = useTodayInZone(schedule.profile.timeZone);
   const { width } = useWindowDimensions();
   const columnCount = useLargeText() || width < MIN_WIDTH_FOR_THREE_COLUMNS ? 2 : 3;
   const monthWidth = Math.floor((width - 2 * GRID_MARGIN + MONTH_GAP) / columnCount) - MONTH_GAP;

@@ -3,13 +3,10 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ProfileAvatar } from '../../components/ProfileAvatar';
+import { ProfilePickerSheet } from '../../components/ProfilePickerSheet';
 import type { LocalDate, Profile } from '../../domain/types';
 import { useStackNavigation } from '../../navigation/routes';
 import { Button } from '../../ui/Button';
-import { ListCard } from '../../ui/Card';
-import { Row } from '../../ui/Row';
-import { Sheet } from '../../ui/Sheet';
 import { useLargeText } from '../../ui/useLargeText';
 
 type EditorName = 'NoteEditor' | 'CommitmentEditor';
@@ -25,14 +22,14 @@ export function AddEntryButtons({ profiles, date }: { profiles: Profile[]; date:
   const isStacked = useLargeText();
   const [pendingEditor, setPendingEditor] = useState<EditorName | null>(null);
 
-  function openEditor(editorName: EditorName, profile: Profile) {
+  function openEditor(editorName: EditorName, profileId: string) {
     setPendingEditor(null);
-    navigation.navigate(editorName, { profileId: profile.id, date });
+    navigation.navigate(editorName, { profileId, date });
   }
 
   function startEntry(editorName: EditorName) {
     const [profile] = profiles;
-    if (profile && profiles.length === 1) openEditor(editorName, profile);
+    if (profile && profiles.length === 1) openEditor(editorName, profile.id);
     else setPendingEditor(editorName);
   }
 
@@ -56,18 +53,12 @@ export function AddEntryButtons({ profiles, date }: { profiles: Profile[]; date:
         onPress={() => startEntry('CommitmentEditor')}
       />
       {pendingEditor && (
-        <Sheet title={OWNER_QUESTIONS[pendingEditor]} onClose={() => setPendingEditor(null)}>
-          <ListCard>
-            {profiles.map((profile) => (
-              <Row
-                key={profile.id}
-                leading={<ProfileAvatar profile={profile} />}
-                title={profile.name}
-                onPress={() => openEditor(pendingEditor, profile)}
-              />
-            ))}
-          </ListCard>
-        </Sheet>
+        <ProfilePickerSheet
+          title={OWNER_QUESTIONS[pendingEditor]}
+          profiles={profiles}
+          onSelect={(profileId) => openEditor(pendingEditor, profileId)}
+          onClose={() => setPendingEditor(null)}
+        />
       )}
     </View>
   );

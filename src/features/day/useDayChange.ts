@@ -1,12 +1,8 @@
 import { useSubmit } from '../../components/useSubmit';
+import { listRemovedNotes } from '../../domain/exceptionEdits';
 import { formatList } from '../../domain/textFormat';
 import type { Schedule } from '../../domain/types';
 import { useCommands, useServices } from '../../store/plannerContext';
-
-function listRemovedNotes(before: Schedule, after: Schedule): string[] {
-  const remainingIds = new Set(after.rotations.map(({ id }) => id));
-  return before.rotations.flatMap(({ id, note }) => (note && !remainingIds.has(id) ? note : []));
-}
 
 /** Returns the function that saves a one-tap edit, asking first if it deletes an exception's note. */
 export function useDayChange(schedule: Schedule) {

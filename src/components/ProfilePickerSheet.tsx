@@ -1,22 +1,22 @@
-import { ProfileAvatar } from '../../components/ProfileAvatar';
-import type { Schedule } from '../../domain/types';
-import { ListCard } from '../../ui/Card';
-import { Row } from '../../ui/Row';
-import { Sheet } from '../../ui/Sheet';
+import { ProfileAvatar } from './ProfileAvatar';
+import type { Profile } from '../domain/types';
+import { ListCard } from '../ui/Card';
+import { Row } from '../ui/Row';
+import { Sheet } from '../ui/Sheet';
 
 interface ProfilePickerSheetProps {
   title: string;
-  schedules: readonly Schedule[];
+  profiles: readonly Profile[];
   onSelect(profileId: string): void;
   onClose(): void;
 }
 
 export function ProfilePickerSheet(props: ProfilePickerSheetProps) {
-  const { title, schedules, onSelect, onClose } = props;
+  const { title, profiles, onSelect, onClose } = props;
   return (
     <Sheet title={title} onClose={onClose}>
       <ListCard>
-        {schedules.map(({ profile }) => (
+        {profiles.map((profile) => (
           <Row
             key={profile.id}
             leading={<ProfileAvatar profile={profile} />}
