@@ -110,6 +110,18 @@ test('twelve profiles break across pages only between weeks', async ({ printPdf 
   expect(countOnEachPage(/Person1\b/g)).toEqual(countOnEachPage(/Person12\b/g));
 });
 
+test('a week taller than a page starts under the heading and loses no row', async ({
+  printPdf,
+}) => {
+  const schedules = Array.from({ length: 12 }, () => buildCrowdedSchedule({ name: 'Person' }));
+
+  const { text, pages } = await printPdf(buildMonthFile(schedules, { weekStart: 0 }));
+
+  const [gridText] = text.split('Details March 2026');
+  expect(pages[0]).toContain('Person');
+  expect(gridText.match(/Person/g)).toHaveLength(12 * 5);
+});
+
 test('a note of line breaks gives no blank page', async ({ printPdf }) => {
   const schedule = buildSchedule({ notes: [buildNote({ text: `A${'\n'.repeat(498)}Z` })] });
 

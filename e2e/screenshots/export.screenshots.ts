@@ -40,6 +40,21 @@ defineScreenState('export-private-profile', {
   },
 });
 
+defineScreenState('export-many-profiles', {
+  data: buildPlannerData(
+    Array.from({ length: 12 }, (_, index) =>
+      buildCrowdedSchedule(index === 0 ? {} : { name: `Person ${index + 1}` }),
+    ),
+  ),
+  variants: ['narrow'],
+  async steps(page) {
+    const exportPage = new ExportPage(page);
+    await exportPage.openFromCalendar();
+    await exportPage.selectProfile('Person 12');
+    await expect(page.getByText('Shifts 2026-03 Person 12.pdf')).toBeVisible();
+  },
+});
+
 defineScreenState('export-empty-month', {
   data: buildPlannerData([buildSchedule({ profile: { name: 'Me' } })]),
   variants: ['largeText'],

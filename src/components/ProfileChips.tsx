@@ -9,13 +9,15 @@ interface ProfileRadioChipsProps {
   selectedId: string | null;
   /** Omits the chip for all profiles when null. */
   allLabel?: string | null;
+  /** False wraps the chips, which keeps a preset selection in view. */
+  isScrollable?: boolean;
   onChange(profileId: string | null): void;
 }
 
 export function ProfileRadioChips(props: ProfileRadioChipsProps) {
-  const { schedules, selectedId, allLabel = 'All', onChange } = props;
+  const { schedules, selectedId, allLabel = 'All', isScrollable = true, onChange } = props;
   return (
-    <ChipGroup role="radiogroup" label="Profile" isScrollable>
+    <ChipGroup role="radiogroup" label="Profile" isScrollable={isScrollable}>
       {allLabel !== null && (
         <Chip
           role="radio"

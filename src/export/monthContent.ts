@@ -1,13 +1,9 @@
 import { expandCommitments, type CommitmentOccurrence } from '../domain/commitments';
 import { getMonthRange, isDateInRange } from '../domain/dates';
-import {
-  getLastKnownDate,
-  hasRepeatingShifts,
-  listRotationDays,
-  type RotationDay,
-} from '../domain/rotations';
-import { convertDaysToShifts, type Shift } from '../domain/shifts';
-import type { DayNote, LocalDate, Profile, Schedule, YearMonth } from '../domain/types';
+import { hasRepeatingShifts, listRotationDays, type RotationDay } from '../domain/rotations';
+import { listScheduleDays, type ScheduleDay } from '../domain/scheduleDays';
+import type { Shift } from '../domain/shifts';
+import type { DayNote, Profile, Schedule, YearMonth } from '../domain/types';
 import { removePrivateData } from './privacy';
 
 export interface MonthSelection {
@@ -19,7 +15,9 @@ export interface MonthSelection {
 /** What a monthly export may show of one profile. All dates are in the profile's zone. */
 export interface MonthContent {
   profile: Profile;
-  days: RotationDay[];
+  days: ScheduleDay[];
+  /** The active rotation of each date, which carries the exception notes. */
+  rotationDays: RotationDay[];
   /** Those that start in the month. */
   shifts: Shift[];
   /** Those that overlap the month. */
@@ -27,7 +25,6 @@ export interface MonthContent {
   notes: DayNote[];
   /** False for a roster entered day by day, in which an exception is not a change. */
   hasRepeatingShifts: boolean;
-  lastKnownDate: LocalDate | null;
 }
 
 /** The only source of the monthly PDF and ICS, so that both pass the same privacy filter. */
@@ -39,15 +36,15 @@ export function collectMonthContents(
   const visibleSchedules = includePrivateData ? schedules : schedules.map(removePrivateData);
   return visibleSchedules.map((schedule) => {
     const { profile, rotations, notes } = schedule;
-    const days = listRotationDays(rotations, range);
+    const days = listScheduleDays(schedule, range);
     return {
       profile,
       days,
-      shifts: convertDaysToShifts(days, profile.timeZone),
+      rotationDays: listRotationDays(rotations, range),
+      shifts: days.flatMap(({ shifts }) => shifts),
       occurrences: expandCommitments(schedule, range),
       notes: notes.filter(({ date }) => isDateInRange(date, range)),
       hasRepeatingShifts: hasRepeatingShifts(rotations),
-      lastKnownDate: getLastKnownDate(rotations),
     };
   });
 }

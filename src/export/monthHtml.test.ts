@@ -66,7 +66,9 @@ describe('one profile', () => {
   test('prints 30 dates for September 2026 in Santiago, where the 6th has no midnight', () => {
     const text = buildText({ profile: { timeZone: 'America/Santiago' } }, { month: '2026-09' });
 
-    expect(text.split('Sunday ')[1]).toBe(Array.from({ length: 30 }, (_, i) => i + 1).join(' '));
+    expect(text.split('Sunday ')[1]).toBe(
+      Array.from({ length: 30 }, (_, index) => index + 1).join(' '),
+    );
   });
 
   test('marks a day off that changes the rotation', () => {

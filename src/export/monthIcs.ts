@@ -16,10 +16,12 @@ const MAX_NOTE_SUMMARY_LENGTH = 80;
 // Each event id starts with its kind, because ids are unique only among records of one kind.
 
 function listShiftEvents(
-  { profile, days, shifts }: MonthContent,
+  { profile, rotationDays, shifts }: MonthContent,
   reminderLeadMin: number | null,
 ): CalendarEvent[] {
-  const exceptionNotesByDate = new Map(days.map(({ date, rotation }) => [date, rotation?.note]));
+  const exceptionNotesByDate = new Map(
+    rotationDays.map(({ date, rotation }) => [date, rotation?.note]),
+  );
   return shifts.map(({ date, segment, startUtc, endUtc }) => ({
     id: `shift-${segment.id}-${date}`,
     summary: getSegmentLabel(segment),

@@ -1,9 +1,9 @@
 import { getWeekdayName } from '../../domain/dateFormat';
 import { listWeekdays } from '../../domain/dates';
-import { mergeIntervals, sumDurationsMin } from '../../domain/intervals';
 import { formatCount } from '../../domain/textFormat';
 import { formatDecimalHours } from '../../domain/timeFormat';
 import { formatTimeZoneLabel } from '../../domain/timeZoneNames';
+import { calculateTotals } from '../../domain/totals';
 import type { MonthContent } from '../monthContent';
 import { markup, type Markup } from '../pdf/markup';
 import { estimateTextWidth } from '../pdf/textWidth';
@@ -45,12 +45,13 @@ header div { text-align: right; font-size: 9pt; line-height: 12pt; }
 .week > * + * { border-left: ${RULE}; }
 .keys { padding-top: 2pt; }`;
 
-function renderHeader({ profile, shifts }: MonthContent, { month, width }: GridOptions): Markup {
+function renderHeader({ profile, days }: MonthContent, { month, width }: GridOptions): Markup {
   const name = convertToSingleLine(profile.name);
   const fittingFontSize = Math.floor((width - HEADING_WIDTH) / estimateTextWidth(name, 1));
+  const { shiftCount, workedMin } = calculateTotals(days);
   const facts = [
-    formatCount(shifts.length, 'shift'),
-    formatDecimalHours(sumDurationsMin(mergeIntervals(shifts))),
+    formatCount(shiftCount, 'shift'),
+    formatDecimalHours(workedMin),
     formatTimeZoneLabel(profile.timeZone),
   ];
   return markup`<header>${renderMonthHeading(month)}<div>

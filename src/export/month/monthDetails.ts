@@ -35,8 +35,8 @@ function formatEffectivePeriod({ effectiveFrom: from, effectiveUntil: to }: Rota
 }
 
 /** Lists the note of each rotation that is active in the month, on its first active date. */
-function listRotationEntries({ profile, days }: MonthContent): DetailEntry[] {
-  const daysByRotation = groupByKey(days, ({ rotation }) => rotation);
+function listRotationEntries({ profile, rotationDays }: MonthContent): DetailEntry[] {
+  const daysByRotation = groupByKey(rotationDays, ({ rotation }) => rotation);
   return [...daysByRotation].flatMap(([rotation, [firstDay]]) => {
     if (!rotation?.note || !firstDay) return [];
     const heading = rotation.isBase ? 'Rotation' : 'Exception';

@@ -1,7 +1,5 @@
-import { groupByKey } from '../../domain/collections';
 import type { CommitmentOccurrence } from '../../domain/commitments';
 import { hasOverlap } from '../../domain/intervals';
-import { isTemporaryException } from '../../domain/rotations';
 import { formatCompactTime } from '../../domain/timeFormat';
 import { getDayInterval, getLocalTime } from '../../domain/timeZones';
 import type { Interval, LocalDate, LocalTime, SegmentDefinition } from '../../domain/types';
@@ -48,13 +46,12 @@ function formatTimesWithinDay(
 
 /** Returns one entry per date of the month. A commitment appears on every date that it overlaps. */
 export function listPrintedDays(content: MonthContent, hour24: boolean): PrintedDay[] {
-  const { profile, days, shifts, occurrences, notes, lastKnownDate } = content;
-  const shiftsByDate = groupByKey(shifts, ({ date }) => date);
-  return days.map(({ date, rotation }) => {
+  const { profile, days, occurrences, notes, hasRepeatingShifts } = content;
+  return days.map(({ date, status, shifts, hasTemporaryException }) => {
     const day = getDayInterval(date, profile.timeZone);
     return {
       date,
-      segments: shiftsByDate.get(date)?.map(({ segment }) => segment) ?? [],
+      segments: shifts.map(({ segment }) => segment),
       commitments: occurrences
         .filter((occurrence) => hasOverlap(occurrence, day))
         .map((occurrence) => ({
@@ -63,8 +60,8 @@ export function listPrintedDays(content: MonthContent, hour24: boolean): Printed
           times: formatTimesWithinDay(occurrence, day, profile.timeZone, hour24),
         })),
       hasNote: notes.some((note) => note.date === date),
-      isChanged: content.hasRepeatingShifts && rotation !== null && isTemporaryException(rotation),
-      isUnknown: lastKnownDate !== null && date > lastKnownDate,
+      isChanged: hasRepeatingShifts && hasTemporaryException,
+      isUnknown: status === 'unknown',
     };
   });
 }

@@ -37,12 +37,12 @@ const STYLES = `${ROSTER_CELL_STYLES}
 header { display: flex; justify-content: space-between; height: ${HEADER_HEIGHT}pt; white-space: nowrap; }
 header div { padding-top: 4pt; text-align: right; font-size: 9pt; line-height: 12pt; }
 .roster { padding-top: ${WEEK_GAP}pt; }
-.week { border: ${RULE}; border-radius: 5pt; overflow: hidden; }
+.week { border: ${RULE}; border-radius: 5pt; }
 .row { display: flex; }
 .row + .row { border-top: 0.4pt solid ${PRINT_COLORS.border}; }
 .row > :first-child { flex: none; text-align: left; }
 .row > * + * { flex: 1 1 0; min-width: 0; border-left: ${RULE}; }
-.dates { height: ${DATES_HEIGHT}pt; background: ${PRINT_COLORS.fill}; }
+.dates { height: ${DATES_HEIGHT}pt; border-radius: 4.5pt 4.5pt 0 0; background: ${PRINT_COLORS.fill}; }
 .dates b { font-size: 9pt; font-weight: 700; }`;
 
 interface RosterRow {
@@ -94,7 +94,7 @@ function renderRow(
   const cells = dates.map(
     (date) => cellsByDate.get(date)?.body ?? markup`<div class="cell outside"></div>`,
   );
-  return markup`<div class="row" style="min-height:${minHeight.toFixed(1)}pt">
+  return markup`<div class="row unbroken" style="min-height:${minHeight.toFixed(1)}pt">
 <div class="cell" style="width:${nameWidth}pt"><p>${renderDot(profile.color)}<b>${profile.name}</b></p><p class="secondary">${zoneLabel}</p></div>
 ${cells}</div>`;
 }
@@ -132,9 +132,10 @@ export function renderRosterGrid(
     rows.map((row) => estimateRowHeight(row, dates, nameWidth)),
   );
   const spareRowHeight = getSpareRowHeight(rowHeights, weeks.length, height);
-  const weekTables = weeks.map((dates) => {
+  const weekTables = weeks.map((dates, weekIndex) => {
     const weekRows = rows.map((row) => renderRow(row, dates, nameWidth, spareRowHeight));
-    return markup`<div class="roster unbroken"><div class="week">${renderDates(dates, month, nameWidth)}${weekRows}</div></div>`;
+    // Moving a tall first week to the next page would leave the header alone on the first.
+    return markup`<div class="roster${weekIndex > 0 && ' unbroken'}"><div class="week">${renderDates(dates, month, nameWidth)}${weekRows}</div></div>`;
   });
 
   const cells = rows.flatMap(({ cellsByDate }) => [...cellsByDate.values()]);

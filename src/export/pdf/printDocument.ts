@@ -19,7 +19,7 @@ function createBaseStyles(pageLayout: PageGeometry): string {
 @supports not (-webkit-touch-callout: none) { @page { margin: ${pageLayout.margin}pt; } }
 * { box-sizing: border-box; margin: 0; padding: 0; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
 html { -webkit-text-size-adjust: none; text-size-adjust: none; }
-body { width: ${getPrintableSize(pageLayout).width}pt; color: ${PRINT_COLORS.text}; font: 10pt/1.3 -apple-system, Inter, Roboto, sans-serif; font-variant-numeric: tabular-nums; text-rendering: geometricPrecision; overflow-wrap: anywhere; }
+body { width: ${getPrintableSize(pageLayout).width}pt; color: ${PRINT_COLORS.text}; font: 10pt/1.3 -apple-system, Inter, Roboto, Arial, sans-serif; font-variant-numeric: tabular-nums; text-rendering: geometricPrecision; overflow-wrap: anywhere; }
 h1 { font-size: 24pt; line-height: 30pt; letter-spacing: -0.5pt; }
 h1 span { font-weight: 400; }
 b { font-weight: 600; }

@@ -1,4 +1,3 @@
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Share from 'lucide-react-native/icons/share';
 import { useMemo, useState } from 'react';
 import { match } from 'ts-pattern';
@@ -13,7 +12,6 @@ import { selectExportedSchedules } from '../../export/privacy';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useSchedules, useServices, useSettings, useToday } from '../../store/plannerContext';
 import { Button } from '../../ui/Button';
-import { EmptyState } from '../../ui/EmptyState';
 import { ModalHeader } from '../../ui/ModalHeader';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
@@ -32,7 +30,7 @@ import { ExportSummary } from './ExportSummary';
 import { MonthField } from './MonthField';
 
 /** Falls back to the first profile, also for "all" when there is only one. */
-function resolveProfileId(schedules: readonly Schedule[], profileId: string | null | undefined) {
+function getInitialProfileId(schedules: readonly Schedule[], profileId: string | null | undefined) {
   if (profileId === null && schedules.length > 1) return null;
   const schedule = schedules.find(({ profile }) => profile.id === profileId) ?? schedules[0];
   return schedule?.profile.id ?? null;
@@ -56,16 +54,15 @@ export function ExportScreen({ navigation, route }: StackScreenProps<'Export'>) 
   const { shareFile, isSharing } = useShareFile();
   const { regionCode } = services.getDeviceInfo();
 
-  const [draft, setDraft] = useState<ExportRequest>(() => ({
+  const [request, setRequest] = useState<ExportRequest>(() => ({
     kind: 'pdf',
     month: route.params?.month ?? getYearMonth(today),
-    profileId: resolveProfileId(schedules, route.params?.profileId),
+    profileId: getInitialProfileId(schedules, route.params?.profileId),
     includePrivateData: false,
     reminderLeadMin: null,
   }));
-  const request = { ...draft, profileId: resolveProfileId(schedules, draft.profileId) };
   const { kind, month, profileId, includePrivateData } = request;
-  const updateRequest = (changes: Partial<ExportRequest>) => setDraft({ ...request, ...changes });
+  const updateRequest = (changes: Partial<ExportRequest>) => setRequest({ ...request, ...changes });
 
   const contents = useMemo(
     () =>
@@ -75,21 +72,6 @@ export function ExportScreen({ navigation, route }: StackScreenProps<'Export'>) 
       }),
     [schedules, profileId, month, includePrivateData],
   );
-  const header = <ModalHeader title="Export" closeLabel="Close" onClose={navigation.goBack} />;
-
-  if (schedules.length === 0) {
-    return (
-      <Screen header={header}>
-        <EmptyState
-          icon={CalendarDays}
-          title="Nothing to export yet"
-          message="Create a profile, then print a month or add it to your calendar app."
-        >
-          <Button label="Create profile" onPress={() => navigation.replace('ProfileEditor')} />
-        </EmptyState>
-      </Screen>
-    );
-  }
 
   function shareExport() {
     const nowUtc = services.getCurrentTime();
@@ -113,12 +95,16 @@ export function ExportScreen({ navigation, route }: StackScreenProps<'Export'>) 
   );
 
   return (
-    <Screen header={header} footer={footer}>
+    <Screen
+      header={<ModalHeader title="Export" closeLabel="Close" onClose={navigation.goBack} />}
+      footer={footer}
+    >
       <MonthField value={month} onChange={(value) => updateRequest({ month: value })} />
       <Section title="Profile" footer={describePrivateProfiles(schedules, profileId)}>
         <ProfileRadioChips
           schedules={schedules}
           selectedId={profileId}
+          isScrollable={false}
           allLabel={schedules.length > 1 ? 'All profiles' : null}
           onChange={(value) => updateRequest({ profileId: value })}
         />
