@@ -21,6 +21,17 @@ export class CalendarPage {
     return this.page.getByRole('button', { name: `${month}, choose a month` });
   }
 
+  /** Returns the days of `monthName` whose description starts with `shiftText`, once there is one. */
+  async listDaysWithShift(monthName: string, shiftText: string): Promise<number[]> {
+    const name = new RegExp(`^\\w+day \\d+ ${monthName}, ${shiftText}`);
+    const cells = this.page.getByRole('button', { name });
+    await cells.first().waitFor();
+    const labels = await cells.evaluateAll((elements) =>
+      elements.map(({ ariaLabel }) => ariaLabel),
+    );
+    return labels.map((label) => Number(label?.split(' ')[1]));
+  }
+
   async dragBetween(firstDayAndMonth: string, lastDayAndMonth: string): Promise<void> {
     const start = await getCenter(this.getCell(firstDayAndMonth));
     const end = await getCenter(this.getCell(lastDayAndMonth));

@@ -13,6 +13,8 @@ import { WEEK_GRID_CELL } from './WeekGrid';
 
 export const CYCLE_CELL_HEIGHT = 70;
 const CAPTION_HEIGHT = 16;
+/** The average advance of a caption's characters, with some margin, in points. */
+const CAPTION_CHARACTER_WIDTH = 6.8;
 const CONTENT_INSET = 3;
 const EDIT_ACTIONS = [{ name: 'edit', label: 'Edit this day' }];
 
@@ -72,7 +74,9 @@ export const CycleDayCell = memo(function CycleDayCell(props: CycleDayCellProps)
         )}
         {caption !== undefined && (
           <Text variant="grid" color="secondaryText" isCentered style={styles.caption}>
-            {width < 52 ? caption.replace(' of ', '/') : caption}
+            {caption.length * CAPTION_CHARACTER_WIDTH > width
+              ? caption.replace(' of ', '/')
+              : caption}
           </Text>
         )}
         {highlightLabel !== undefined && <View style={styles.outline} />}

@@ -8,6 +8,7 @@ import { ModalHeader } from '../../ui/ModalHeader';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
+import { useBackButton } from '../../ui/useBackButton';
 import { listRunPositions } from './cycle';
 import { CycleDayCell } from './CycleDayCell';
 import type { Pattern } from './patterns';
@@ -34,6 +35,7 @@ export function CycleDayPicker(props: CycleDayPickerProps) {
   const { days, pattern, referenceDate, onSelect, onClose } = props;
   const { hour24 } = useSettings();
   const { cellWidth } = useWeekGridLayout();
+  useBackButton(onClose);
   const runPositions = listRunPositions(days);
   const startWeekday = pattern?.startWeekday;
   const columnWeekdays =
@@ -92,7 +94,7 @@ export function CycleDayPicker(props: CycleDayPickerProps) {
       {startWeekday !== undefined && (
         <Notice
           tone="info"
-          message={`This pattern usually starts on a ${getWeekdayName(startWeekday)}, so ${getWeekdayName(weekday)}s are outlined. If yours differs, tap any day.`}
+          message={`This pattern usually starts on a ${getWeekdayName(startWeekday)}, so its ${getWeekdayName(weekday)}s are outlined. If yours starts on another weekday, tap any day.`}
         />
       )}
     </Screen>

@@ -4,8 +4,10 @@ import { getCycleDay } from '../../domain/rotations';
 import { getShiftTypeLabel, isSameShiftType } from '../../domain/shiftTypes';
 import { formatCount } from '../../domain/textFormat';
 import type { ShiftType } from '../../domain/types';
+import { useServices } from '../../store/plannerContext';
 import { Notice } from '../../ui/Notice';
 import { Section } from '../../ui/Section';
+import { confirmShiftRemoval } from './confirmShiftRemoval';
 import { findOverlapNotice } from './cycle';
 import type { ReferenceDate } from './CycleDayPicker';
 import { CycleGrid } from './CycleGrid';
@@ -71,6 +73,7 @@ interface CycleEditorProps {
 /** The fields that the rotation and exception editors share, as direct children of a `Screen`. */
 export function CycleEditor({ state, referenceDate, anchorDateError, dispatch }: CycleEditorProps) {
   const { anchorDate, days, shiftTypes, selectedShiftType } = state;
+  const { showDialog } = useServices();
   const [editTarget, setEditTarget] = useState<EditTarget | null>(null);
   const shiftEdit = editTarget && buildShiftEdit(editTarget, days);
   const overlapNotice = findOverlapNotice(days);
@@ -82,6 +85,10 @@ export function CycleEditor({ state, referenceDate, anchorDateError, dispatch }:
   );
   const editDay = useCallback((cycleDay: number) => setEditTarget({ kind: 'day', cycleDay }), []);
 
+  async function clearDays() {
+    if (await confirmShiftRemoval(showDialog, days)) assignShift([...days.keys()], []);
+  }
+
   return (
     <>
       <CycleSettingsCard
@@ -90,14 +97,17 @@ export function CycleEditor({ state, referenceDate, anchorDateError, dispatch }:
         anchorDateError={anchorDateError}
         dispatch={dispatch}
       />
-      <Section title="Pick a shift, then tap or drag across days">
+      <Section
+        title="Pick a shift, then tap or drag across days"
+        footer={`The outlined day is ${referenceDate.label}.`}
+      >
         <ShiftPalette
           shiftTypes={shiftTypes}
           selected={selectedShiftType}
           onSelect={(shiftType) => dispatch({ type: 'selectShiftType', shiftType })}
           onCreate={() => setEditTarget({ kind: 'newShiftType' })}
           onEdit={(shiftType) => setEditTarget({ kind: 'shiftType', shiftType })}
-          onClearDays={() => assignShift([...days.keys()], [])}
+          onClearDays={clearDays}
         />
         <CycleGrid
           days={days}

@@ -12,6 +12,7 @@ import { Stepper } from '../../ui/Stepper';
 import { Text } from '../../ui/Text';
 import { createStylesHook } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import { confirmShiftRemoval } from './confirmShiftRemoval';
 import { WEEK_GRID_CELL, WeekGrid } from './WeekGrid';
 
 const CYCLE_LENGTHS = Array.from({ length: MAX_CYCLE_LENGTH }, (_, index) => index + 1);
@@ -72,16 +73,7 @@ export function CycleLengthRow({ days, onChange }: CycleLengthRowProps) {
 
   async function changeCycleLength(nextLength: number) {
     setIsSheetOpen(false);
-    const droppedShiftCount = days.slice(nextLength).flat().length;
-    if (droppedShiftCount > 0) {
-      const actionId = await showDialog({
-        title: `Shorten to ${formatCount(nextLength, 'day')}?`,
-        message: `This removes ${formatCount(droppedShiftCount, 'shift')} after day ${nextLength}.`,
-        actions: [{ id: 'shorten', label: 'Shorten', isDestructive: true }],
-      });
-      if (actionId === null) return;
-    }
-    onChange(nextLength);
+    if (await confirmShiftRemoval(showDialog, days, nextLength)) onChange(nextLength);
   }
 
   return (

@@ -3,10 +3,12 @@ import { useMemo, useState } from 'react';
 import { getCycleDay } from '../../domain/rotations';
 import { capitalizeText } from '../../domain/textFormat';
 import type { Cycle } from '../../domain/types';
+import { useServices } from '../../store/plannerContext';
 import { ListCard } from '../../ui/Card';
 import { FullScreenModal } from '../../ui/FullScreenModal';
 import { Row } from '../../ui/Row';
 import { DateField } from '../DateField';
+import { confirmShiftRemoval } from './confirmShiftRemoval';
 import { CycleDayPicker, type ReferenceDate } from './CycleDayPicker';
 import { CycleLengthRow } from './CycleLengthRow';
 import { getAnchorDate, type CycleAction } from './cycleReducer';
@@ -23,6 +25,7 @@ interface CycleSettingsCardProps {
 export function CycleSettingsCard(props: CycleSettingsCardProps) {
   const { cycle, referenceDate, anchorDateError, dispatch } = props;
   const { anchorDate, days } = cycle;
+  const { showDialog } = useServices();
   const [openPicker, setOpenPicker] = useState<'pattern' | 'cycleDay' | null>(null);
   const pattern = useMemo(() => findMatchingPattern(days), [days]);
   const dayNumber = getCycleDay({ anchorDate, cycleLength: days.length }, referenceDate.date) + 1;
@@ -31,6 +34,12 @@ export function CycleSettingsCard(props: CycleSettingsCardProps) {
   function applySelection(action: CycleAction) {
     dispatch(action);
     closePicker();
+  }
+
+  async function replaceCycle(selected: Cycle) {
+    const isBlank = selected.days.flat().length === 0;
+    if (isBlank && !(await confirmShiftRemoval(showDialog, days))) return;
+    applySelection({ type: 'replaceCycle', cycle: selected });
   }
 
   return (
@@ -63,7 +72,7 @@ export function CycleSettingsCard(props: CycleSettingsCardProps) {
         <FullScreenModal label="Choose a pattern" onClose={closePicker}>
           <PatternPicker
             referenceDate={referenceDate}
-            onSelect={(selected) => applySelection({ type: 'replaceCycle', cycle: selected })}
+            onSelect={replaceCycle}
             onClose={closePicker}
           />
         </FullScreenModal>

@@ -11,13 +11,14 @@ import { IconTile } from '../../ui/Icon';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
+import { describeShiftType } from '../describeShiftType';
 import { ShiftIconTile } from '../ShiftIcon';
 import { ShiftTypeChips } from '../ShiftTypeChips';
 import { formatShiftTypeSummary } from './formatShiftType';
 
 interface ShiftPaletteProps {
   shiftTypes: readonly ShiftType[];
-  /** Null selects "One day". */
+  /** Null selects "Edit one day". */
   selected: ShiftType | null;
   onSelect(shiftType: ShiftType | null): void;
   onCreate(): void;
@@ -51,7 +52,9 @@ function SelectionRow({ selected, onEdit, onClearDays }: ShiftPaletteProps) {
           {firstSegment ? 'Edit' : 'Set all days off'}
         </Text>
       }
-      accessibilityLabel={firstSegment ? `Edit ${label}, ${summary}` : 'Set all days off'}
+      accessibilityLabel={
+        firstSegment ? `Edit ${describeShiftType(selected, hour24)}` : 'Set all days off'
+      }
       hasChevron={false}
       onPress={firstSegment ? () => onEdit(selected) : onClearDays}
     />

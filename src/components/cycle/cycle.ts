@@ -42,10 +42,6 @@ export function isSameCycle(first: Cycle, second: Cycle): boolean {
   return first.anchorDate === second.anchorDate && hasSameDays(first.days, second.days);
 }
 
-export function countWorkedDays(days: Cycle['days']): number {
-  return days.filter((day) => day.length > 0).length;
-}
-
 /** Returns wall-clock minutes. Time that two shifts cover counts once. */
 export function getAverageWeeklyMin(days: Cycle['days']): number {
   const convertToMs = (cycleDay: number, minute: number) =>

@@ -67,8 +67,8 @@ export const PATTERNS: readonly Pattern[] = [
   },
   {
     name: '6 on, 4 off',
-    description: '2 earlies, 2 lates, 2 nights',
-    keywords: '2-2-2 222 Dutch 5-ploegen vijfploegendienst police',
+    description: '2 earlies, 2 lates, 2 nights (5-ploegen)',
+    keywords: '2-2-2 222 Dutch vijfploegendienst police',
     days: parseSequence('EELLNN----', EIGHT_HOUR_SHIFTS),
   },
   {
@@ -162,9 +162,9 @@ export const PATTERNS: readonly Pattern[] = [
     startWeekday: MONDAY,
   },
   {
-    name: '5-Schicht (FFSSNN)',
-    description: '6 on, 4 off, with a start an hour earlier',
-    keywords: 'German 2-2-2 222 4 frei Früh Spät Nacht Konti',
+    name: '6 on, 4 off (early start)',
+    description: 'German 5-Schicht: FFSSNN and 4 off',
+    keywords: '2-2-2 222 4 frei Früh Spät Nacht Konti earlies lates nights',
     days: parseSequence('EELLNN----', {
       E: [createSegment('06:00', '14:00', 'Early')],
       L: [createSegment('14:00', '22:00', 'Late')],

@@ -14,6 +14,7 @@ import { useSchedule, useServices, useTodayInZone } from '../../store/plannerCon
 import { Button } from '../../ui/Button';
 import { ModalHeader } from '../../ui/ModalHeader';
 import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
 import {
   buildException,
   copyActiveCycle,
@@ -23,7 +24,8 @@ import {
   hasSameFields,
   type ExceptionFields,
 } from './exceptionDraft';
-import { ExceptionFieldsCard } from './ExceptionFieldsCard';
+import { ExceptionNoteCard } from './ExceptionNoteCard';
+import { ExceptionPeriodCard } from './ExceptionPeriodCard';
 import { useExceptionActions } from './useExceptionActions';
 
 type ScreenProps = StackScreenProps<'ExceptionEditor'>;
@@ -86,13 +88,17 @@ function ExceptionEditor({ schedule, route, navigation }: ScreenProps & { schedu
         />
       }
     >
-      <ExceptionFieldsCard
+      <ExceptionPeriodCard
         fields={fields}
         errors={errors}
         isLastDayOptional
-        notePlaceholder="Optional, such as New ward"
         onChange={changeFields}
       />
+      <Text variant="caption" color="secondaryText" isCentered>
+        {fields.effectiveUntil === null
+          ? 'This cycle applies from the first day on. Earlier days stay as they are.'
+          : 'After the last day, the earlier cycle carries on as if it had not paused.'}
+      </Text>
       <CycleEditor
         state={state}
         referenceDate={{
@@ -107,6 +113,12 @@ function ExceptionEditor({ schedule, route, navigation }: ScreenProps & { schedu
         rotations={saveRotation(schedule, draft).rotations}
         from={fields.effectiveFrom}
         cycleDays={state.days}
+      />
+      <ExceptionNoteCard
+        note={fields.note}
+        placeholder="Optional, such as New ward"
+        error={errors.note}
+        onChange={(note) => setFields({ ...fields, note })}
       />
       {stored && (
         <Button

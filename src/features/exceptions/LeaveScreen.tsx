@@ -4,6 +4,7 @@ import { useMemo, useState } from 'react';
 import { SchedulePreview } from '../../components/cycle/SchedulePreview';
 import { useEditorExit } from '../../components/useEditorExit';
 import { saveRotation } from '../../domain/exceptionEdits';
+import { formatExceptionPeriod } from '../../domain/exceptionSummary';
 import { isTemporaryException } from '../../domain/rotations';
 import type { Schedule } from '../../domain/types';
 import { findRotationErrors } from '../../domain/validation/rotationValidator';
@@ -23,8 +24,8 @@ import {
   findException,
   hasSameFields,
 } from './exceptionDraft';
-import { ExceptionFieldsCard } from './ExceptionFieldsCard';
-import { formatExceptionPeriod } from '../../domain/exceptionSummary';
+import { ExceptionNoteCard } from './ExceptionNoteCard';
+import { ExceptionPeriodCard } from './ExceptionPeriodCard';
 import { summarizeLeave } from './leaveSummary';
 import { useExceptionActions } from './useExceptionActions';
 
@@ -47,6 +48,7 @@ function LeaveEditor({ schedule, route, navigation }: ScreenProps & { schedule: 
   const exitEditor = useEditorExit(!hasSameFields(fields, extractExceptionFields(template)));
 
   const leave = applyExceptionFields(template, fields);
+  const errors = findRotationErrors(leave);
   const { effectiveFrom, effectiveUntil } = fields;
   // The note is not a dependency, so typing does not search the schedule again.
   const outcome = useMemo(() => {
@@ -74,11 +76,10 @@ function LeaveEditor({ schedule, route, navigation }: ScreenProps & { schedule: 
         />
       }
     >
-      <ExceptionFieldsCard
+      <ExceptionPeriodCard
         fields={fields}
-        errors={findRotationErrors(leave)}
+        errors={errors}
         isLastDayOptional={false}
-        notePlaceholder="Optional, such as Holiday or Sick"
         onChange={setFields}
       />
       {outcome && (
@@ -97,6 +98,12 @@ function LeaveEditor({ schedule, route, navigation }: ScreenProps & { schedule: 
           />
         </>
       )}
+      <ExceptionNoteCard
+        note={fields.note}
+        placeholder="Optional, such as Holiday or Sick"
+        error={errors.note}
+        onChange={(note) => setFields({ ...fields, note })}
+      />
       {stored && (
         <Button
           variant="danger"

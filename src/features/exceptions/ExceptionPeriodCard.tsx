@@ -1,27 +1,25 @@
 import { DateField } from '../../components/DateField';
 import { addDays, getEarlierDate } from '../../domain/dates';
-import { MAX_DATE, MAX_NOTE_LENGTH } from '../../domain/limits';
+import { MAX_DATE } from '../../domain/limits';
 import type { Rotation } from '../../domain/types';
 import type { FieldErrors } from '../../domain/validation/createValidator';
 import { ListCard } from '../../ui/Card';
 import { Row } from '../../ui/Row';
 import { SwitchRow } from '../../ui/SwitchRow';
-import { TextField } from '../../ui/TextField';
 import { setEffectiveFrom, type ExceptionFields } from './exceptionDraft';
 
 const DEFAULT_DAY_SPAN = 6;
 
-interface ExceptionFieldsCardProps {
+interface ExceptionPeriodCardProps {
   fields: ExceptionFields;
   errors: FieldErrors<Rotation>;
   isLastDayOptional: boolean;
-  notePlaceholder: string;
   onChange(fields: ExceptionFields): void;
 }
 
-export function ExceptionFieldsCard(props: ExceptionFieldsCardProps) {
-  const { fields, errors, isLastDayOptional, notePlaceholder, onChange } = props;
-  const { effectiveFrom, effectiveUntil, note } = fields;
+export function ExceptionPeriodCard(props: ExceptionPeriodCardProps) {
+  const { fields, errors, isLastDayOptional, onChange } = props;
+  const { effectiveFrom, effectiveUntil } = fields;
   const defaultLastDate = getEarlierDate(addDays(effectiveFrom, DEFAULT_DAY_SPAN), MAX_DATE);
 
   return (
@@ -53,14 +51,6 @@ export function ExceptionFieldsCard(props: ExceptionFieldsCardProps) {
           />
         </Row>
       )}
-      <TextField
-        label="Note"
-        placeholder={notePlaceholder}
-        value={note}
-        lengthLimit={MAX_NOTE_LENGTH}
-        error={errors.note}
-        onChangeText={(text) => onChange({ ...fields, note: text })}
-      />
     </ListCard>
   );
 }

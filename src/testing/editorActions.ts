@@ -1,0 +1,54 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { listRotationDays } from '../domain/rotations';
+import { getShiftTypeLabel } from '../domain/shiftTypes';
+import type { LocalDate, PlannerData, Rotation } from '../domain/types';
+import { buildPlannerData, buildSchedule } from './builders';
+import { openDayDetail } from './openDayDetail';
+import { renderApp, type RenderAppOptions } from './renderApp';
+
+type App = Awaited<ReturnType<typeof renderApp>>;
+
+export async function pressButton(name: string | RegExp): Promise<void> {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+function buildSingleProfileData(rotations: Rotation[]): PlannerData {
+  return buildPlannerData([buildSchedule({ rotations })]);
+}
+
+/** Starts the app with one profile, named A, and opens a section of its editor. */
+export async function openProfileSection(
+  sectionTitle: 'Rotation' | 'Exceptions',
+  rotations: Rotation[],
+  options: RenderAppOptions = {},
+): Promise<App> {
+  const app = await renderApp({ data: buildSingleProfileData(rotations), ...options });
+  await userEvent.press(screen.getByRole('tab', { name: 'Profiles' }));
+  await pressButton(/^A, /);
+  await pressButton(new RegExp(`^${sectionTitle}, `));
+  return app;
+}
+
+/** Starts the app with one profile and presses `buttonName` in the Day detail of `longDate`. */
+export async function openDayChange(rotations: Rotation[], longDate: string, buttonName: string) {
+  const app = await openDayDetail(buildSingleProfileData(rotations), longDate);
+  await pressButton(buttonName);
+  return app;
+}
+
+/** Returns the title of the first toast. */
+export async function waitForToast(app: App): Promise<string | undefined> {
+  await waitFor(() => expect(app.toasts).not.toEqual([]));
+  return app.toasts[0]?.title;
+}
+
+export async function readStoredRotations(app: App): Promise<Rotation[]> {
+  return (await app.readStoredData()).schedules[0]?.rotations ?? [];
+}
+
+/** Returns the label of each stored day of the first profile, such as "Night" or "Off". */
+export async function readStoredLabels(app: App, from: LocalDate, to: LocalDate) {
+  const days = listRotationDays(await readStoredRotations(app), { from, to });
+  return days.map(({ segments }) => getShiftTypeLabel(segments));
+}
