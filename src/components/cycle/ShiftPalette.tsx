@@ -14,7 +14,7 @@ import { useTheme } from '../../ui/theme';
 import { describeShiftType } from '../describeShiftType';
 import { ShiftIconTile } from '../ShiftIcon';
 import { ShiftTypeChips } from '../ShiftTypeChips';
-import { formatShiftTypeSummary } from './formatShiftType';
+import { formatShiftTypeSummary } from './formatShiftTypeSummary';
 
 interface ShiftPaletteProps {
   shiftTypes: readonly ShiftType[];
