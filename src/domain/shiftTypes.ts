@@ -1,5 +1,5 @@
 import { compareStrings, groupByKey } from './collections';
-import { extractSegmentDefinition, getSegmentDurationMin, getSegmentLabel } from './segments';
+import { extractSegmentDefinition, getSegmentLabel } from './segments';
 import type { IdGenerator, Rotation, SegmentDefinition, ShiftSegment, ShiftType } from './types';
 
 function getSegmentKey({ start, end, overnight, color, label }: SegmentDefinition): string {
@@ -98,9 +98,4 @@ export function copyRotation<Target extends Rotation>(
     rotationId: id,
   }));
   return { ...rotation, id, segments };
-}
-
-/** Sums wall-clock lengths, counting an overlap with the next day in both days. */
-export function getShiftTypeDurationMin(shiftType: ShiftType): number {
-  return shiftType.reduce((totalMin, segment) => totalMin + getSegmentDurationMin(segment), 0);
 }
