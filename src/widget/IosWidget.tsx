@@ -28,8 +28,8 @@ import type {
 } from './buildWidgetView';
 import type { WidgetIcon } from './snapshotTypes';
 
-/** Empty while WidgetKit draws its placeholder. */
-export type IosWidgetProps = Partial<Record<ColorScheme, WidgetView>>;
+/** A `WidgetView` as JSON for each scheme. Empty while WidgetKit draws its placeholder. */
+export type IosWidgetProps = Partial<Record<ColorScheme, string>>;
 
 /**
  * The 'widget' directive compiles this function to a string that the widget extension evaluates.
@@ -55,7 +55,8 @@ export function IosWidget(props: IosWidgetProps, environment: WidgetEnvironment)
   // StandBy removes the container background and draws the widget on black.
   const isBackgroundRemoved =
     'showsContainerBackground' in environment && environment.showsContainerBackground === false;
-  const view = environment.colorScheme === 'dark' || isBackgroundRemoved ? props.dark : props.light;
+  const isDark = environment.colorScheme === 'dark' || isBackgroundRemoved;
+  const viewJson = isDark ? props.dark : props.light;
 
   function renderText(text: WidgetText, priority = 0) {
     const modifiers = [
@@ -144,7 +145,7 @@ export function IosWidget(props: IosWidgetProps, environment: WidgetEnvironment)
     );
   }
 
-  if (!view) {
+  if (!viewJson) {
     return (
       <VStack modifiers={[containerBackground('#80808033', 'widget')]}>
         <Spacer />
@@ -152,6 +153,7 @@ export function IosWidget(props: IosWidgetProps, environment: WidgetEnvironment)
     );
   }
 
+  const view: WidgetView = JSON.parse(viewJson);
   const medium = environment.widgetFamily === 'systemMedium' ? view.medium : undefined;
   const backgroundColor = (medium ?? view.small).backgroundColor;
   // iOS 16 has neither content margins nor container backgrounds.

@@ -49,7 +49,7 @@ export interface MediumWidgetView {
   week: (WidgetTile & { weekday: WidgetText })[];
 }
 
-/** What both platforms' layouts draw. It has no null, which iOS cannot store in UserDefaults. */
+/** What both platforms' layouts draw. */
 export interface WidgetView {
   url: string;
   accessibilityLabel: string;
