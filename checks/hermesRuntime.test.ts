@@ -6,7 +6,7 @@ import { DEFAULT_DEVICE_INFO, DEFAULT_NOW } from '../src/testing/defaultDevice';
 import { openTestDatabase } from '../src/testing/openTestDatabase';
 import { buildBundleSource, EXPO_CLI_PATH } from '../src/testing/runExpoScript';
 
-jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 
 /** The built-ins of V8 that Hermes lacks, or that only some of its versions have. */
 const MISSING_BUILT_INS = [
