@@ -62,6 +62,8 @@ export function ShiftBadges({ shiftType, hour24, width, isMuted = false }: Shift
       {shiftType.map((segment, index) => {
         const swatch = palette[getSegmentPaletteName(segment)];
         const { text, tint } = isMuted ? createMutedSwatch(swatch, scheme) : swatch;
+        const startTime = formatStartTime(segment, hour24, width);
+        const isTight = startTime.length * CHARACTER_WIDTH > width;
         return (
           <View
             key={index}
@@ -72,9 +74,9 @@ export function ShiftBadges({ shiftType, hour24, width, isMuted = false }: Shift
               variant="grid"
               weight={isSplit ? 'semibold' : 'medium'}
               numberOfLines={1}
-              style={[styles.time, { color: text }]}
+              style={[styles.time, isTight && styles.tightTime, { color: text }]}
             >
-              {formatStartTime(segment, hour24, width)}
+              {startTime}
             </Text>
           </View>
         );
@@ -90,4 +92,5 @@ const styles = StyleSheet.create({
   label: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 2 },
   labelText: { flexShrink: 1 },
   time: { lineHeight: 13, letterSpacing: -0.3 },
+  tightTime: { fontSize: 10, fontVariant: ['proportional-nums'] },
 });

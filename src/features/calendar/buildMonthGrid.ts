@@ -54,7 +54,9 @@ function listProfileDays(
 ): ProfileDay[] {
   const { profile, rotations, notes } = schedule;
   const hasRotation = hasRepeatingShifts(rotations);
-  const noteDates = new Set(notes.map(({ date }) => date));
+  const noteDates = notes
+    .filter(({ date }) => date >= range.from && date <= range.to)
+    .map(({ date }) => date);
   const commitmentRanges = busyIntervals
     .filter(({ kind }) => kind === 'commitment')
     .map((interval) => getIntervalDates(interval, profile.timeZone));
@@ -67,7 +69,7 @@ function listProfileDays(
       shiftType: shifts.map(({ segment }) => extractSegmentDefinition(segment)),
       // Without a rotation every shift is an exception, so only stored days off are marked.
       isChanged: hasTemporaryException && (hasRotation || status === 'off'),
-      hasNote: noteDates.has(date),
+      hasNote: noteDates.includes(date),
       hasCommitment: commitmentRanges.some(({ from, to }) => from <= date && date <= to),
     }),
   );
