@@ -9,7 +9,3 @@ export async function renderCompare(options: RenderAppOptions = {}) {
   await userEvent.press(screen.getByRole('tab', { name: 'Compare' }));
   return app;
 }
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}

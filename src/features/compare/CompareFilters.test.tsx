@@ -3,7 +3,8 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { buildPlannerData, buildSchedule } from '../../testing/builders';
 import { readHousehold } from '../../testing/readHousehold';
 import { renderApp } from '../../testing/renderApp';
-import { pressButton, renderCompare } from '../../testing/renderCompare';
+import { pressButton } from '../../testing/editorActions';
+import { renderCompare } from '../../testing/renderCompare';
 
 const findButton = (name) => screen.findByRole('button', { name });
 
