@@ -1,0 +1,101 @@
+import type { Page } from '@playwright/test';
+
+import { ProfileEditorPage } from './pages/ProfileEditorPage';
+import { expect, test } from './support/fixtures';
+
+const getCard = (page: Page, name: string) =>
+  page.getByRole('button', { name: new RegExp(`^${name}, `) });
+
+async function getCardTop(page: Page, name: string): Promise<number> {
+  return (await getCard(page, name).boundingBox())?.y ?? Number.NaN;
+}
+
+/** Drags the card of `name` by its handle onto the first card. */
+async function dragToTop(page: Page, name: string) {
+  await page.getByTestId(`drag-handle-${name}`).hover();
+  const firstCardTop = await getCardTop(page, 'Me');
+  await page.mouse.down();
+  // The card grows once the drag is active.
+  await expect
+    .poll(() =>
+      getCard(page, name)
+        .boundingBox()
+        .then((box) => box?.x),
+    )
+    .toBeLessThan(16);
+  await page.mouse.move(350, firstCardTop + 20, { steps: 15 });
+  await expect.poll(() => getCardTop(page, 'Me')).toBeGreaterThan(firstCardTop + 50);
+  await page.mouse.up();
+}
+
+async function swipeLeft(page: Page, name: string, distance: number) {
+  await getCard(page, name).hover();
+  const y = (await getCardTop(page, name)) + 80;
+  await page.mouse.move(280, y);
+  await page.mouse.down();
+  await page.mouse.move(280 - distance, y, { steps: 10 });
+  await page.mouse.up();
+}
+
+test('keeps a new profile after a restart', async ({ page, app, openApp }) => {
+  await openApp();
+
+  await new ProfileEditorPage(page).createProfile({
+    name: 'Ann',
+    city: 'New York',
+    travelAfter: '30 min',
+  });
+  await app.reload();
+  await page.getByRole('tab', { name: 'Profiles' }).click();
+
+  await expect(getCard(page, 'Ann')).toContainText('New York · 4 h behind');
+});
+
+test.describe('with three profiles', () => {
+  test.beforeEach(async ({ page, openApp }) => {
+    await openApp({ sample: 'household' });
+    await page.getByRole('tab', { name: 'Profiles' }).click();
+  });
+
+  test('acceptance check 11: the profile dragged to the top goes on the widget', async ({
+    page,
+    app,
+  }) => {
+    await dragToTop(page, 'Partner');
+
+    await expect(getCard(page, 'Partner')).toContainText('On widget');
+    await expect
+      .poll(async () => JSON.stringify(await app.getWidgetSnapshot()))
+      .toContain('Partner');
+  });
+
+  test('puts the order back when a drag cannot be saved', async ({ page, app }) => {
+    await app.updateDevice({ failures: ['databaseWrite'] });
+
+    await dragToTop(page, 'Partner');
+
+    await expect(app.toast).toContainText('Could not save');
+    await expect
+      .poll(async () => (await getCardTop(page, 'Me')) < (await getCardTop(page, 'Partner')))
+      .toBe(true);
+  });
+
+  test('deletes a swiped profile after confirmation', async ({ page, app }) => {
+    await swipeLeft(page, 'Partner', 180);
+    await expect(app.dialog).toContainText('1 shift, 0 exceptions, 0 commitments and 0 notes');
+    await app.answerDialog('Delete');
+
+    await expect(getCard(page, 'Partner')).toBeHidden();
+    await expect(getCard(page, 'Sister')).toBeVisible();
+  });
+
+  test('opens a profile whose deletion was cancelled', async ({ page, app }) => {
+    await swipeLeft(page, 'Partner', 180);
+    await app.answerDialog('Cancel');
+
+    await expect.poll(async () => (await getCard(page, 'Partner').boundingBox())?.x).toBe(16);
+    await getCard(page, 'Partner').click();
+
+    await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue('Partner');
+  });
+});
