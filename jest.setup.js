@@ -40,3 +40,8 @@ jest.mock('@gorhom/bottom-sheet/src/hooks/useAnimatedLayout', () => ({
 
 // The test renderer has no native view tags, and a scrollable sheet warns when it gets none.
 jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
+
+// For the same reason, Reanimated warns about the scroll view around a sortable list.
+jest.mock('react-native-reanimated/src/platformFunctions/findNodeHandle', () => ({
+  findNodeHandle: () => 1,
+}));

@@ -28,12 +28,12 @@ async function dragToTop(page: Page, name: string) {
   await page.mouse.up();
 }
 
-async function swipeLeft(page: Page, name: string, distance: number) {
+async function swipeCard(page: Page, name: string, offsetX: number) {
   await getCard(page, name).hover();
   const y = (await getCardTop(page, name)) + 80;
   await page.mouse.move(280, y);
   await page.mouse.down();
-  await page.mouse.move(280 - distance, y, { steps: 10 });
+  await page.mouse.move(280 + offsetX, y, { steps: 10 });
   await page.mouse.up();
 }
 
@@ -81,7 +81,7 @@ test.describe('with three profiles', () => {
   });
 
   test('deletes a swiped profile after confirmation', async ({ page, app }) => {
-    await swipeLeft(page, 'Partner', 180);
+    await swipeCard(page, 'Partner', -180);
     await expect(app.dialog).toContainText('1 shift, 0 exceptions, 0 commitments and 0 notes');
     await app.answerDialog('Delete');
 
@@ -89,8 +89,15 @@ test.describe('with three profiles', () => {
     await expect(getCard(page, 'Sister')).toBeVisible();
   });
 
+  test('does not open a profile that is swiped to the right', async ({ page }) => {
+    await swipeCard(page, 'Partner', 60);
+    await getCard(page, 'Sister').click();
+
+    await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue('Sister');
+  });
+
   test('opens a profile whose deletion was cancelled', async ({ page, app }) => {
-    await swipeLeft(page, 'Partner', 180);
+    await swipeCard(page, 'Partner', -180);
     await app.answerDialog('Cancel');
 
     await expect.poll(async () => (await getCard(page, 'Partner').boundingBox())?.x).toBe(16);

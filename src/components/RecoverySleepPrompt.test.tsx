@@ -8,7 +8,7 @@ import {
   DAY_SHIFT,
   NIGHT_SHIFT,
 } from '../testing/builders';
-import { enterText, openProfileEditor, pressButton } from '../testing/profileActions';
+import { enterText, openProfileEditor, pressButton } from '../testing/editorActions';
 import { renderApp } from '../testing/renderApp';
 
 const QUESTION = 'How long do you sleep after a night shift?';
@@ -32,6 +32,7 @@ async function saveNightRotation() {
   await enterText('Name', 'Anna');
   await pressButton(/^Rotation/);
   await pressButton(/^2 days, 2 nights, 4 off/);
+  await pressButton(/^Day 1, /);
   await pressButton('Save');
   await screen.findByText(QUESTION);
   return app;

@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { listRotationDays } from '../domain/rotations';
 import { getShiftTypeLabel } from '../domain/shiftTypes';
@@ -13,6 +13,23 @@ export async function pressButton(name: string | RegExp): Promise<void> {
   await userEvent.press(await screen.findByRole('button', { name }));
 }
 
+/** Replaces the text of the field named `label`. */
+export async function enterText(label: string, text: string): Promise<void> {
+  await fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+export async function openProfiles(options?: RenderAppOptions) {
+  const app = await renderApp(options);
+  await userEvent.press(screen.getByRole('tab', { name: 'Profiles' }));
+  return app;
+}
+
+export async function openProfileEditor(profileName: string, options: RenderAppOptions) {
+  const app = await openProfiles(options);
+  await pressButton(new RegExp(`^${profileName}, `));
+  return app;
+}
+
 function buildSingleProfileData(rotations: Rotation[]): PlannerData {
   return buildPlannerData([buildSchedule({ rotations })]);
 }
@@ -23,9 +40,7 @@ export async function openProfileSection(
   rotations: Rotation[],
   options: RenderAppOptions = {},
 ): Promise<App> {
-  const app = await renderApp({ data: buildSingleProfileData(rotations), ...options });
-  await userEvent.press(screen.getByRole('tab', { name: 'Profiles' }));
-  await pressButton(/^A, /);
+  const app = await openProfileEditor('A', { data: buildSingleProfileData(rotations), ...options });
   await pressButton(new RegExp(`^${sectionTitle}, `));
   return app;
 }

@@ -8,7 +8,7 @@ import {
   NIGHT_SHIFT,
 } from '../../testing/builders';
 import { openDayDetail } from '../../testing/openDayDetail';
-import { enterText, openProfileEditor, pressButton } from '../../testing/profileActions';
+import { enterText, openProfileEditor, pressButton } from '../../testing/editorActions';
 
 const schedule = buildSchedule({
   rotations: [buildRotation([NIGHT_SHIFT])],

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildCommitment, buildPlannerData, buildSchedule } from '../../testing/builders';
-import { enterText, openProfileEditor, pressButton } from '../../testing/profileActions';
+import { enterText, openProfileEditor, pressButton } from '../../testing/editorActions';
 
 async function openCommitments(commitments) {
   await openProfileEditor('A', { data: buildPlannerData([buildSchedule({ commitments })]) });

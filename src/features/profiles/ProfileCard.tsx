@@ -1,6 +1,6 @@
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
-import { memo, useMemo } from 'react';
-import { View, type AccessibilityActionEvent } from 'react-native';
+import { memo, useMemo, useRef } from 'react';
+import { View, type AccessibilityActionEvent, type GestureResponderEvent } from 'react-native';
 import Sortable from 'react-native-sortables';
 
 import { ProfileAvatar } from '../../components/ProfileAvatar';
@@ -16,6 +16,9 @@ import { buildProfileSummary } from './buildProfileSummary';
 import { SwipeToDelete } from './SwipeToDelete';
 import { describeUpcomingDays, UpcomingWeek } from './UpcomingWeek';
 import { useDeleteProfile } from './useDeleteProfile';
+
+/** In points. A press that travels further sideways is a swipe. */
+const MAX_TAP_DISTANCE = 10;
 
 interface ProfileCardProps {
   schedule: Schedule;
@@ -49,6 +52,8 @@ export const ProfileCard = memo(function ProfileCard(props: ProfileCardProps) {
     [schedule, nowUtc, deviceTimeZone, hour24],
   );
 
+  const pressStartXRef = useRef<number>(null);
+
   const isOnWidget = index === 0;
   const labelParts = [
     profile.name,
@@ -62,6 +67,13 @@ export const ProfileCard = memo(function ProfileCard(props: ProfileCardProps) {
     { name: 'delete', label: 'Delete' },
   ];
 
+  function openEditor({ nativeEvent: { pageX } }: GestureResponderEvent) {
+    const distance = Math.abs(pageX - (pressStartXRef.current ?? pageX));
+    pressStartXRef.current = null;
+    if (distance > MAX_TAP_DISTANCE) return;
+    navigation.navigate('ProfileEditor', { profileId: profile.id });
+  }
+
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent) {
     if (nativeEvent.actionName === 'moveUp') onMove(profile.id, index - 1);
     if (nativeEvent.actionName === 'moveDown') onMove(profile.id, index + 1);
@@ -70,53 +82,52 @@ export const ProfileCard = memo(function ProfileCard(props: ProfileCardProps) {
 
   return (
     <SwipeToDelete onDelete={() => deleteProfile(schedule)}>
-      {(isSwiping) => (
-        <View style={styles.card}>
-          <Touchable
-            aria-label={labelParts.join(', ')}
-            accessibilityHint={describeUpcomingDays(days)}
-            accessibilityActions={accessibilityActions}
-            onAccessibilityAction={handleAccessibilityAction}
-            onPress={() => {
-              if (!isSwiping) navigation.navigate('ProfileEditor', { profileId: profile.id });
-            }}
-            style={styles.content}
-          >
-            <View style={[styles.header, profileCount > 1 && styles.headerWithHandle]}>
-              <ProfileAvatar profile={profile} />
-              <View style={styles.identity}>
-                <View style={styles.titles}>
-                  <Text variant="large" weight="semibold">
-                    {profile.name}
-                  </Text>
-                  <Text variant="caption" color="secondaryText">
-                    {timeZoneText}
-                  </Text>
-                </View>
-                {isOnWidget && <WidgetBadge />}
+      <View style={styles.card}>
+        <Touchable
+          aria-label={labelParts.join(', ')}
+          accessibilityHint={describeUpcomingDays(days)}
+          accessibilityActions={accessibilityActions}
+          onAccessibilityAction={handleAccessibilityAction}
+          onPressIn={({ nativeEvent }) => {
+            pressStartXRef.current = nativeEvent.pageX;
+          }}
+          onPress={openEditor}
+          style={styles.content}
+        >
+          <View style={[styles.header, profileCount > 1 && styles.headerWithHandle]}>
+            <ProfileAvatar profile={profile} />
+            <View style={styles.identity}>
+              <View style={styles.titles}>
+                <Text variant="large" weight="semibold">
+                  {profile.name}
+                </Text>
+                <Text variant="caption" color="secondaryText">
+                  {timeZoneText}
+                </Text>
               </View>
+              {isOnWidget && <WidgetBadge />}
             </View>
-            <UpcomingWeek days={days} />
-            <View style={styles.status}>
-              <Text variant="caption" color="secondaryText">
-                {shiftStatus.label}
-              </Text>
-              <Text variant="caption" weight="semibold" style={styles.statusText}>
-                {shiftStatus.text}
-              </Text>
-            </View>
-          </Touchable>
-          {profileCount > 1 && (
-            <View aria-hidden style={styles.handlePosition}>
-              <Sortable.Handle>
-                <View testID={`drag-handle-${profile.name}`} style={styles.handle}>
-                  <Icon glyph={GripVertical} />
-                </View>
-              </Sortable.Handle>
-            </View>
-          )}
-        </View>
-      )}
+          </View>
+          <UpcomingWeek days={days} />
+          <View style={styles.status}>
+            <Text variant="caption" color="secondaryText">
+              {shiftStatus.label}
+            </Text>
+            <Text variant="caption" weight="semibold" style={styles.statusText}>
+              {shiftStatus.text}
+            </Text>
+          </View>
+        </Touchable>
+        {profileCount > 1 && (
+          <View aria-hidden style={styles.handlePosition}>
+            <Sortable.Handle>
+              <View testID={`drag-handle-${profile.name}`} style={styles.handle}>
+                <Icon glyph={GripVertical} />
+              </View>
+            </Sortable.Handle>
+          </View>
+        )}
+      </View>
     </SwipeToDelete>
   );
 });

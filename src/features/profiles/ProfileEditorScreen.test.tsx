@@ -5,7 +5,7 @@ import {
   openProfileEditor,
   openProfiles,
   pressButton,
-} from '../../testing/profileActions';
+} from '../../testing/editorActions';
 import { readHousehold } from '../../testing/readHousehold';
 
 const household = readHousehold();
@@ -66,6 +66,7 @@ describe('a new profile', () => {
 
     await pressButton(/^Rotation/);
     await pressButton(/^4 on, 4 off/);
+    await pressButton(/^Day 1, /);
     await pressButton('Save');
     await screen.findByRole('button', { name: 'Rotation, 8 days' });
 

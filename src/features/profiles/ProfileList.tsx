@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactNode } from 'react';
+import { useCallback, useDeferredValue, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable, { type SortableGridRenderItem } from 'react-native-sortables';
@@ -10,6 +10,8 @@ import { SCREEN_MARGIN } from '../../theme/metrics';
 import { ProfileCard } from './ProfileCard';
 
 const CARD_GAP = 12;
+/** Fills a phone's screen. The other cards follow in a deferred render. */
+const INITIAL_CARD_COUNT = 5;
 
 function getProfileId({ profile }: Schedule): string {
   return profile.id;
@@ -27,6 +29,7 @@ export function ProfileList({ schedules, children }: ProfileListProps) {
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   // The grid keeps a dragged order of its own. Remounting it restores the stored order.
   const [failedMoveCount, setFailedMoveCount] = useState(0);
+  const renderedSchedules = useDeferredValue(schedules, schedules.slice(0, INITIAL_CARD_COUNT));
   const profileCount = schedules.length;
 
   const moveProfile = useCallback(
@@ -51,7 +54,7 @@ export function ProfileList({ schedules, children }: ProfileListProps) {
     <Animated.ScrollView ref={scrollRef} contentContainerStyle={styles.content}>
       <Sortable.Grid
         key={failedMoveCount}
-        data={schedules}
+        data={renderedSchedules}
         keyExtractor={getProfileId}
         renderItem={renderCard}
         rowGap={CARD_GAP}

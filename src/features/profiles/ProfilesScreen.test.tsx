@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildPlannerData, buildSchedule } from '../../testing/builders';
-import { openProfiles, pressButton } from '../../testing/profileActions';
+import { openProfiles, pressButton } from '../../testing/editorActions';
 import { readHousehold } from '../../testing/readHousehold';
 
 const getCard = (name) => screen.getByRole('button', { name: new RegExp(`^${name}, `) });

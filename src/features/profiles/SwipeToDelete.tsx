@@ -1,5 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { useRef, useState, type ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -15,8 +15,7 @@ const ACTION_WIDTH = 96;
 interface SwipeToDeleteProps {
   /** Asks and deletes. Resolves to false when the item stays, which closes the swipe. */
   onDelete(): Promise<boolean>;
-  /** `isSwiping` lets the content ignore the press that ends a swipe. */
-  children(isSwiping: boolean): ReactNode;
+  children: ReactNode;
 }
 
 function DeleteIndicator() {
@@ -36,7 +35,6 @@ export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps) {
   const styles = useStyles();
   const { triggerHaptic } = useServices();
   const swipeableRef = useRef<SwipeableMethods>(null);
-  const [isSwiping, setIsSwiping] = useState(false);
 
   async function requestDeletion() {
     triggerHaptic('impact');
@@ -50,11 +48,9 @@ export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps) {
       rightThreshold={ACTION_WIDTH * 0.75}
       containerStyle={styles.container}
       renderRightActions={() => <DeleteIndicator />}
-      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
       onSwipeableWillOpen={requestDeletion}
-      onSwipeableClose={() => setIsSwiping(false)}
     >
-      {children(isSwiping)}
+      {children}
     </Swipeable>
   );
 }

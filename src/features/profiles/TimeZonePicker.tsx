@@ -43,7 +43,7 @@ function TimeZoneRow({ option, isSelected, onSelect }: TimeZoneRowProps) {
   }
 
   const details = [option.country];
-  if (option.city !== getTimeZoneCity(option.timeZone)) {
+  if (![option.city, option.country].includes(getTimeZoneCity(option.timeZone))) {
     details.push(formatTimeZoneLabel(option.timeZone));
   }
   if (isDeviceZone) details.push('This phone');

@@ -22,8 +22,8 @@ interface SearchTerm {
 interface IndexEntry {
   option: TimeZoneOption;
   terms: SearchTerm[];
-  /** Up to 4. The data set has no population, and this ranks New York above Adak. */
-  mainCityCount: number;
+  /** Stands in for the population, which the data set lacks: Madrid outranks the Canaries. */
+  prominence: number;
 }
 
 export type TimeZoneIndex = readonly IndexEntry[];
@@ -87,7 +87,7 @@ function createIndexEntry(record: ZoneRecord): IndexEntry {
         createTerm(name, 3),
       ),
     ],
-    mainCityCount: record.mainCities.length,
+    prominence: record.mainCities.length * 100 + record.group.length,
   };
 }
 
@@ -124,12 +124,12 @@ function getTermRank({ normalizedText, priority }: SearchTerm, query: string): n
   return normalizedText.includes(` ${query}`) ? 2 * PRIORITY_COUNT + priority : Infinity;
 }
 
-function matchEntry({ option, terms, mainCityCount }: IndexEntry, query: string) {
-  let match = { option, mainCityCount, rank: Infinity };
+function matchEntry({ option, terms, prominence }: IndexEntry, query: string) {
+  let match = { option, prominence, rank: Infinity };
   for (const term of terms) {
     const rank = getTermRank(term, query);
     if (rank < match.rank) {
-      match = { option: { ...option, city: term.city ?? option.city }, mainCityCount, rank };
+      match = { option: { ...option, city: term.city ?? option.city }, prominence, rank };
     }
   }
   if (match.rank < Infinity) return match;
@@ -146,6 +146,6 @@ export function searchTimeZones(index: TimeZoneIndex, query: string): TimeZoneOp
   if (normalizedQuery === '') return index.map(({ option }) => option);
   return index
     .flatMap((entry) => matchEntry(entry, normalizedQuery) ?? [])
-    .sort((first, second) => first.rank - second.rank || second.mainCityCount - first.mainCityCount)
+    .sort((first, second) => first.rank - second.rank || second.prominence - first.prominence)
     .map(({ option }) => option);
 }

@@ -3,7 +3,7 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { serializeProfileFile } from '../../backup/profileFile';
 import { serializeBackup } from '../../backup/serializeBackup';
 import { buildPlannerData } from '../../testing/builders';
-import { openProfiles, pressButton } from '../../testing/profileActions';
+import { openProfiles, pressButton } from '../../testing/editorActions';
 import { readHousehold } from '../../testing/readHousehold';
 
 const household = readHousehold();
