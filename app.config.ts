@@ -104,6 +104,7 @@ const config: ExpoConfig = {
     './plugins/withWidgetPrivacyManifest.ts',
     ['expo-widgets', iosWidgetOptions],
     ['react-native-android-widget', androidWidgetOptions],
+    './plugins/withPrivateWidgetImages.ts',
     './plugins/withoutReleaseInternetPermission.ts',
     './plugins/withAndroidBackupExclusion.ts',
     ['./plugins/withIosBackupExclusion.ts', { appGroupId: APP_GROUP_ID }],

@@ -115,6 +115,35 @@ describe('Android', () => {
     ]);
   });
 
+  test("overrides the widget library's image provider so that it is not exported", async () => {
+    const librarySource = 'node_modules/react-native-android-widget/android/src/main';
+    const { manifest } = await readXml(`${librarySource}/AndroidManifest.xml`);
+    const [{ $: libraryAttributes }] = manifest.application[0].provider;
+
+    expect((await readApplication()).provider.map(({ $ }) => $)).toMatchObject([
+      {
+        'android:name': manifest.$.package + libraryAttributes['android:name'],
+        'android:authorities': libraryAttributes['android:authorities'],
+        'android:exported': 'false',
+        'tools:replace': 'android:exported',
+      },
+    ]);
+  });
+
+  test('grants launchers access to the widget images at start', () => {
+    const packageDirectory = 'android/app/src/main/java/app/rotatingshifts/planner';
+
+    expect(readText(`${packageDirectory}/MainApplication.kt`)).toMatch(
+      /super\.onCreate\(\).*CATEGORY_HOME.*grantUriPermission\(.*loadReactNative/s,
+    );
+  });
+
+  test('can see the installed launchers', async () => {
+    const { manifest } = await readManifest('main');
+
+    expect(JSON.stringify(manifest.queries)).toContain('android.intent.category.HOME');
+  });
+
   test('updates the widget every 30 minutes', async () => {
     const xml = await readXml('android/app/src/main/res/xml/widgetprovider_todaywidget.xml');
 

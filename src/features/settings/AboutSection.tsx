@@ -17,7 +17,7 @@ export function AboutSection() {
         <Row
           leading={<IconTile glyph={ShieldCheck} swatch={swatch} />}
           title="All your data stays on this phone"
-          subtitle="It leaves only in a file or message that you choose to share. The widget shows the first profile’s shifts on your home screen."
+          subtitle="It leaves the app only when you share a file or message, or add the widget, which shows the first profile’s shifts."
         />
         <Row
           leading={<IconTile glyph={WifiOff} swatch={swatch} />}
