@@ -8,7 +8,7 @@ async function openExceptions(page: Page, profileName: string) {
   const profileEditor = new ProfileEditorPage(page);
   await profileEditor.openProfile(profileName);
   await profileEditor.openSection('Exceptions');
-  await expect(page.getByRole('heading', { name: 'Exceptions' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Exceptions', exact: true })).toBeVisible();
 }
 
 async function openDayChange(page: Page, buttonName: string) {

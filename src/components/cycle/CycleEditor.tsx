@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react';
 
 import { getCycleDay } from '../../domain/rotations';
-import { getShiftTypeLabel, isSameShiftType } from '../../domain/shiftTypes';
+import { isSameShiftType } from '../../domain/shiftTypes';
 import { formatCount } from '../../domain/textFormat';
 import type { ShiftType } from '../../domain/types';
 import { useServices } from '../../store/plannerContext';
@@ -44,7 +44,7 @@ function buildShiftEdit(target: EditTarget, days: readonly ShiftType[]): ShiftEd
         description:
           dayCount === 0
             ? undefined
-            : `Changes every ${getShiftTypeLabel(previous)} in this cycle: ${formatCount(dayCount, 'day')}.`,
+            : `Applies to the ${formatCount(dayCount, 'day')} of this cycle with this shift.`,
         initialShiftType: previous,
         createAction: (shiftType) => ({ type: 'replaceShiftType', previous, shiftType }),
       };
