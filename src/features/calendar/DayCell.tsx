@@ -19,7 +19,7 @@ interface DayCellProps {
   /** True while a drag covers the cell. */
   isSelected: boolean;
   hour24: boolean;
-  /** In points. */
+  /** In points divided by the text scale. Labels are abbreviated to fit it. */
   width: number;
   onPress(date: LocalDate): void;
 }

@@ -30,7 +30,7 @@ function createDayStyles({ colors, palette }: Theme, daySize: number) {
     width: daySize,
     height: daySize + 2,
     lineHeight: daySize + 2,
-    fontSize: Math.min(13, Math.round(daySize * 0.62)),
+    fontSize: Math.min(15, Math.round(daySize * 0.62)),
     letterSpacing: -0.3,
     textAlign: 'center',
     borderRadius: 4,

@@ -68,7 +68,7 @@ export function MonthGrid(props: MonthGridProps) {
                 isToday={cell.date === today}
                 isSelected={selectedDates?.includes(cell.date) ?? false}
                 hour24={hour24}
-                width={cellWidth}
+                width={cellWidth / textScale}
                 onPress={onPressDate}
               />
             ))}
