@@ -12,7 +12,7 @@ export interface TextProps extends NativeTextProps {
 }
 
 /** Titles are large already, and a seven-column grid has no room to grow. */
-const MAX_FONT_SCALES: Record<TextVariant, number> = {
+export const MAX_FONT_SCALES: Record<TextVariant, number> = {
   title: 1.3,
   heading: 1.5,
   large: 2,

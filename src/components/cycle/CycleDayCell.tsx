@@ -11,7 +11,8 @@ import { ShiftBadges } from '../ShiftBadges';
 import { CELL_INSET } from './useWeekGridLayout';
 import { WEEK_GRID_CELL } from './WeekGrid';
 
-export const CYCLE_CELL_HEIGHT = 70;
+/** In points. Fits three segments at the largest text size. */
+export const CYCLE_CELL_HEIGHT = 75;
 const CAPTION_HEIGHT = 16;
 /** The average advance of a caption's characters, with some margin, in points. */
 const CAPTION_CHARACTER_WIDTH = 6.8;
@@ -22,7 +23,7 @@ interface CycleDayCellProps {
   cycleDay: number;
   shiftType: ShiftType;
   hour24: boolean;
-  /** The width of the touch target, in points. */
+  /** The `cellTextWidth` of the grid. */
   width: number;
   /** A line under the shift. An empty string reserves the line. */
   caption?: string;

@@ -34,7 +34,7 @@ interface CycleDayPickerProps {
 export function CycleDayPicker(props: CycleDayPickerProps) {
   const { days, pattern, referenceDate, onSelect, onClose } = props;
   const { hour24 } = useSettings();
-  const { cellWidth } = useWeekGridLayout();
+  const { cellTextWidth } = useWeekGridLayout();
   useBackButton(onClose);
   const runPositions = listRunPositions(days);
   const startWeekday = pattern?.startWeekday;
@@ -80,7 +80,7 @@ export function CycleDayPicker(props: CycleDayPickerProps) {
             cycleDay={cycleDay}
             shiftType={day}
             hour24={hour24}
-            width={cellWidth}
+            width={cellTextWidth}
             caption={runPositions[cycleDay]}
             highlightLabel={
               cycleDay % COLUMN_COUNT === likelyColumnIndex

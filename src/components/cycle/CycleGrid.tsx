@@ -23,7 +23,7 @@ export function CycleGrid(props: CycleGridProps) {
   const { days, selectedShiftType, highlight, onAssign, onEditDay } = props;
   const { triggerHaptic } = useServices();
   const { hour24 } = useSettings();
-  const { cellWidth } = useWeekGridLayout();
+  const { cellWidth, cellTextWidth } = useWeekGridLayout();
   const [draggedCycleDays, setDraggedCycleDays] = useState<number[]>([]);
   const cycleLength = days.length;
 
@@ -66,7 +66,7 @@ export function CycleGrid(props: CycleGridProps) {
             cycleDay={cycleDay}
             shiftType={draggedCycleDays.includes(cycleDay) ? (selectedShiftType ?? day) : day}
             hour24={hour24}
-            width={cellWidth}
+            width={cellTextWidth}
             highlightLabel={cycleDay === highlight.cycleDay ? highlight.label : undefined}
             accessibilityHint={hint}
             onPress={handlePress}
