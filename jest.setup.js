@@ -42,6 +42,4 @@ jest.mock('@gorhom/bottom-sheet/src/hooks/useAnimatedLayout', () => ({
 jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
 
 // For the same reason, Reanimated warns about the scroll view around a sortable list.
-jest.mock('react-native-reanimated/src/platformFunctions/findNodeHandle', () => ({
-  findNodeHandle: () => 1,
-}));
+require('react-native').ScrollView.prototype.getScrollableNode = () => 1;
