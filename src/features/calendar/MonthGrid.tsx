@@ -83,5 +83,6 @@ const styles = StyleSheet.create({
   weekdays: { flexDirection: 'row', marginHorizontal: GRID_MARGIN, paddingVertical: 4 },
   weekday: { flex: 1, textAlign: 'center' },
   grid: { flexGrow: 1, marginHorizontal: GRID_MARGIN },
-  week: { flex: 1, flexDirection: 'row' },
+  // In a ScrollView, Yoga sizes a `flex: 1` row from its content, which makes the rows unequal.
+  week: { height: 0, flexGrow: 1, flexDirection: 'row' },
 });
