@@ -19,7 +19,9 @@ export function SheetHost({ children }: { children: ReactNode }) {
   return (
     <RegisterSheetContext value={registerSheet}>
       <BottomSheetModalProvider>
-        <View aria-hidden={openSheetCount > 0} style={styles.content}>
+        {/* A collapsible view exists natively only while it is hidden, so each sheet would detach
+            the screen's views. Android closes a Modal whose host view is detached. */}
+        <View collapsable={false} aria-hidden={openSheetCount > 0} style={styles.content}>
           {children}
         </View>
       </BottomSheetModalProvider>
