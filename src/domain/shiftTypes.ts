@@ -52,7 +52,7 @@ export function listShiftTypes(rotations: readonly Rotation[]): ShiftType[] {
 
 /**
  * Gives each definition the id of the previous segment that it continues: an identical one if
- * possible, otherwise the first one left over. Exported events derive their UID from that id.
+ * possible, otherwise the first unmatched one. Exported events derive their UID from that id.
  */
 function matchSegmentIds(
   definitions: ShiftType,
@@ -60,12 +60,12 @@ function matchSegmentIds(
   generateId: IdGenerator,
 ): (SegmentDefinition & { id: string })[] {
   const keys = definitions.map(getSegmentKey);
-  const leftoverIds = previousSegments
+  const unmatchedIds = previousSegments
     .filter((segment) => !keys.includes(getSegmentKey(segment)))
     .map(({ id }) => id);
   return definitions.map((definition, index) => {
     const identical = previousSegments.find((segment) => getSegmentKey(segment) === keys[index]);
-    const id = identical?.id ?? leftoverIds.shift() ?? generateId();
+    const id = identical?.id ?? unmatchedIds.shift() ?? generateId();
     return { id, ...extractSegmentDefinition(definition) };
   });
 }

@@ -1,6 +1,6 @@
 import { addDays, createDateRange, listDates } from './dates';
 import { mergeIntervals } from './intervals';
-import { isTemporaryException, listRotationDays } from './rotations';
+import { isOneDayException, isTemporaryException, listRotationDays } from './rotations';
 import { convertDaysToShifts, getDepartureUtc } from './shifts';
 import { getShiftTypeKey } from './shiftTypes';
 import { getMinuteOfDay, MINUTES_PER_DAY, MS_PER_MINUTE } from './times';
@@ -56,12 +56,12 @@ function getSampleRange(rotation: Rotation): DateRange {
     rotation.effectiveFrom ?? rotation.anchorDate,
     rotation.cycleLength + 1,
   );
-  const isCutShort = isTemporaryException(rotation) && rotation.effectiveUntil < range.to;
-  return isCutShort ? { from: range.from, to: rotation.effectiveUntil } : range;
+  const isTruncated = isTemporaryException(rotation) && rotation.effectiveUntil < range.to;
+  return isTruncated ? { from: range.from, to: rotation.effectiveUntil } : range;
 }
 
 /** Judges by wall-clock times, so that the answer does not depend on a nearby clock change. */
-function displacesSleep(rotation: Rotation, profile: Profile): boolean {
+function triggersRecoverySleep(rotation: Rotation, profile: Profile): boolean {
   const range = getSampleRange(rotation);
   const shifts = convertDaysToShifts(listRotationDays([rotation], range), 'UTC');
   const sleepRange = { from: addDays(range.from, -1), to: addDays(range.to, 1) };
@@ -75,9 +75,9 @@ export function needsRecoverySleepAnswer({ profile, rotations }: Schedule): bool
   // Thousands of one-day exceptions hold only a few shift types, so one of each is enough.
   const samplesByKey = new Map<string, Rotation>();
   for (const rotation of rotations) {
-    const { id, cycleLength, effectiveFrom, effectiveUntil, segments } = rotation;
-    const isOneDay = cycleLength === 1 && !rotation.isBase && effectiveFrom === effectiveUntil;
+    const { id, cycleLength, segments } = rotation;
+    const isOneDay = cycleLength === 1 && isOneDayException(rotation);
     if (segments.length > 0) samplesByKey.set(isOneDay ? getShiftTypeKey(segments) : id, rotation);
   }
-  return [...samplesByKey.values()].some((rotation) => displacesSleep(rotation, profile));
+  return [...samplesByKey.values()].some((rotation) => triggersRecoverySleep(rotation, profile));
 }

@@ -9,7 +9,7 @@ import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { useBackButton } from '../../ui/useBackButton';
-import { listRunPositions } from './cycle';
+import { listRunPositions } from './cycleSummary';
 import { CycleDayCell } from './CycleDayCell';
 import type { Pattern } from './patterns';
 import { COLUMN_COUNT, useWeekGridLayout } from './useWeekGridLayout';

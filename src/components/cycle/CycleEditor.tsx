@@ -8,7 +8,7 @@ import { useServices } from '../../store/plannerContext';
 import { Notice } from '../../ui/Notice';
 import { Section } from '../../ui/Section';
 import { confirmShiftRemoval } from './confirmShiftRemoval';
-import { findOverlapNotice } from './cycle';
+import { findOverlapNotice } from './cycleSummary';
 import type { ReferenceDate } from './CycleDayPicker';
 import { CycleGrid } from './CycleGrid';
 import { reduceCycle, type CycleAction, type CycleState } from './cycleReducer';

@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 
+import { getAnchorDate } from '../../domain/cycles';
 import { getCycleDay } from '../../domain/rotations';
 import { capitalizeText } from '../../domain/textFormat';
 import type { Cycle } from '../../domain/types';
@@ -11,7 +12,7 @@ import { DateField } from '../DateField';
 import { confirmShiftRemoval } from './confirmShiftRemoval';
 import { CycleDayPicker, type ReferenceDate } from './CycleDayPicker';
 import { CycleLengthRow } from './CycleLengthRow';
-import { getAnchorDate, type CycleAction } from './cycleReducer';
+import type { CycleAction } from './cycleReducer';
 import { PatternPicker } from './PatternPicker';
 import { findMatchingPattern } from './patternSearch';
 

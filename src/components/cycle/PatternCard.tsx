@@ -10,7 +10,7 @@ import { RADII } from '../../theme/metrics';
 import { Text } from '../../ui/Text';
 import { createStylesHook, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
-import { getAverageWeeklyMin } from './cycle';
+import { getAverageWeeklyMin } from './cycleSummary';
 import type { Pattern } from './patterns';
 
 const MAX_SINGLE_ROW_DAY_COUNT = 35;

@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { createBlankCycle, getAnchorDate } from '../../domain/cycles';
 import { MAX_CYCLE_LENGTH } from '../../domain/limits';
 import type { Cycle } from '../../domain/types';
 import { SCREEN_MARGIN } from '../../theme/metrics';
@@ -16,9 +17,7 @@ import { Screen } from '../../ui/Screen';
 import { SearchField } from '../../ui/SearchField';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
-import { createBlankCycle } from './cycle';
 import { CycleDayPicker, type ReferenceDate } from './CycleDayPicker';
-import { getAnchorDate } from './cycleReducer';
 import { PatternCard } from './PatternCard';
 import type { Pattern } from './patterns';
 import { searchPatterns } from './patternSearch';

@@ -7,7 +7,7 @@ import type { Cycle, LocalDate, Rotation } from '../../domain/types';
 import { useSettings } from '../../store/plannerContext';
 import { Card } from '../../ui/Card';
 import { Section } from '../../ui/Section';
-import { getAverageWeeklyMin } from './cycle';
+import { getAverageWeeklyMin } from './cycleSummary';
 import { DateTile, describeRotationDay } from './DateTile';
 import { WEEK_GRID_CELL } from './WeekGrid';
 

@@ -1,6 +1,5 @@
 import { match } from 'ts-pattern';
 
-import { addDays } from '../../domain/dates';
 import { isSameShiftType, listDistinctShiftTypes } from '../../domain/shiftTypes';
 import type { Cycle, LocalDate, ShiftType } from '../../domain/types';
 import { createSegment } from './shiftForm';
@@ -26,11 +25,6 @@ const DEFAULT_SHIFT_TYPES: readonly ShiftType[] = [
   [createSegment('09:00', '17:00', 'Day')],
   [createSegment('22:00', '06:00', 'Night')],
 ];
-
-/** Returns the anchor date that makes `date` the day with index `cycleDay`. */
-export function getAnchorDate(date: LocalDate, cycleDay: number): LocalDate {
-  return addDays(date, -cycleDay);
-}
 
 export function createCycleState({ anchorDate, days }: Cycle): CycleState {
   const usedShiftTypes = listDistinctShiftTypes(days);

@@ -1,6 +1,6 @@
+import { hasSameDays } from '../../domain/cycles';
 import { getShiftKind } from '../../domain/segments';
 import type { ShiftType } from '../../domain/types';
-import { hasSameDays } from './cycle';
 import { PATTERNS, type Pattern } from './patterns';
 
 /** Separates digits from letters and drops punctuation, so that "4on4off" equals "4 on, 4 off". */

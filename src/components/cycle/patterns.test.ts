@@ -1,6 +1,6 @@
 import { getWeekdayName } from '../../domain/dateFormat';
 import samples from '../../testing/fixtures/rotationPatterns.json';
-import { getAverageWeeklyMin } from './cycle';
+import { getAverageWeeklyMin } from './cycleSummary';
 import { PATTERNS } from './patterns';
 import { findShiftFormError } from './shiftForm';
 

@@ -47,18 +47,19 @@ function CommitmentEditor({ schedule, navigation, route }: ScreenProps & { sched
   const today = useTodayInZone(profile.timeZone);
   const deviceTimeZone = useDeviceTimeZone();
   const { submit, isSubmitting } = useSubmit();
-  const [original] = useState(
+  const [initialCommitment] = useState(
     () =>
       schedule.commitments.find(({ id }) => id === commitmentId) ??
       createCommitment(generateId(), profile, date, getCurrentTime()),
   );
-  const [draft, setDraft] = useState(() => createDraft(original));
+  const [draft, setDraft] = useState(() => createDraft(initialCommitment));
   const [hasSubmitted, setHasSubmitted] = useState(false);
 
-  const isNew = original.id !== commitmentId;
+  const isNew = initialCommitment.id !== commitmentId;
   const commitment = buildCommitmentFromDraft(draft);
   const exitEditor = useEditorExit(
-    JSON.stringify(commitment) !== JSON.stringify(buildCommitmentFromDraft(createDraft(original))),
+    JSON.stringify(commitment) !==
+      JSON.stringify(buildCommitmentFromDraft(createDraft(initialCommitment))),
   );
   const errors = findDraftErrors(draft);
   const { title: titleError, note: noteError, ...timeErrors } = errors;
@@ -80,12 +81,14 @@ function CommitmentEditor({ schedule, navigation, route }: ScreenProps & { sched
 
   async function deleteCommitment() {
     const actionId = await showDialog({
-      title: `Delete ${original.title}?`,
-      message: isWeekly(original) ? 'This removes it from every week, past ones too.' : undefined,
+      title: `Delete ${initialCommitment.title}?`,
+      message: isWeekly(initialCommitment)
+        ? 'This removes it from every week, past ones too.'
+        : undefined,
       actions: [{ id: 'delete', label: 'Delete', isDestructive: true }],
     });
     if (actionId === null) return;
-    const isDeleted = await submit(() => commands.deleteCommitment(original), {
+    const isDeleted = await submit(() => commands.deleteCommitment(initialCommitment), {
       successTitle: 'Commitment deleted',
       failureTitle: DELETE_FAILURE_TITLE,
     });

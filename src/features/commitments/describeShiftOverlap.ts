@@ -2,6 +2,7 @@ import { expandCommitments, isWeekly } from '../../domain/commitments';
 import { formatUnambiguousDate } from '../../domain/dateFormat';
 import { addDays, createDateRange, getLaterDate } from '../../domain/dates';
 import { hasOverlap } from '../../domain/intervals';
+import { MAX_CYCLE_LENGTH } from '../../domain/limits';
 import { getSegmentLabel } from '../../domain/segments';
 import { expandShifts, MAX_SHIFT_DAY_SPAN } from '../../domain/shifts';
 import { formatCount } from '../../domain/textFormat';
@@ -9,8 +10,7 @@ import { formatSegmentTimes } from '../../domain/timeFormat';
 import { splitDateTime } from '../../domain/times';
 import type { Commitment, LocalDate, Schedule } from '../../domain/types';
 
-/** The longest rotation. */
-const SEARCHED_WEEK_COUNT = 12;
+const SEARCHED_WEEK_COUNT = MAX_CYCLE_LENGTH / 7;
 
 /**
  * Names the first shift that `commitment` overlaps and counts the others, or returns null. A weekly

@@ -4,7 +4,7 @@ import { addDays, countDaysBetween } from '../../domain/dates';
 import { joinDateTime, splitDateTime } from '../../domain/times';
 import type { Commitment, LocalDate } from '../../domain/types';
 
-export interface CommitmentGroups {
+interface CommitmentGroups {
   weekly: Commitment[];
   /** One-off commitments from today on, earliest first. */
   upcoming: Commitment[];

@@ -48,7 +48,7 @@ export function DayDetailScreen({ navigation, route }: StackScreenProps<'DayDeta
         })),
     [schedules, profileId, date],
   );
-  const single = groups.length === 1 ? groups[0] : undefined;
+  const onlyGroup = groups.length === 1 ? groups[0] : undefined;
   // With several profiles the list is long, so the buttons come before it.
   const addButtons = (
     <AddEntryButtons profiles={groups.map(({ profile }) => profile)} date={date} />
@@ -58,13 +58,13 @@ export function DayDetailScreen({ navigation, route }: StackScreenProps<'DayDeta
     <Sheet
       title={isThisYear ? formatLongDate(date) : `${formatLongDate(date)} ${getYear(date)}`}
       subtitle={
-        single
-          ? `${single.profile.name} · ${describeDay(single.profile, date, single.day)}`
+        onlyGroup
+          ? `${onlyGroup.profile.name} · ${describeDay(onlyGroup.profile, date, onlyGroup.day)}`
           : 'Tap a name to change their day'
       }
       onClose={navigation.goBack}
     >
-      {!single && addButtons}
+      {!onlyGroup && addButtons}
       {groups.map(({ profile, day }) => (
         <ProfileDayCard
           key={profile.id}
@@ -72,7 +72,7 @@ export function DayDetailScreen({ navigation, route }: StackScreenProps<'DayDeta
           date={date}
           day={day}
           header={
-            !single && (
+            !onlyGroup && (
               <Row
                 leading={<ProfileAvatar profile={profile} />}
                 title={profile.name}
@@ -83,8 +83,10 @@ export function DayDetailScreen({ navigation, route }: StackScreenProps<'DayDeta
           }
         />
       ))}
-      {single && <ChangeDaySection schedule={single.schedule} date={date} day={single.day} />}
-      {single && addButtons}
+      {onlyGroup && (
+        <ChangeDaySection schedule={onlyGroup.schedule} date={date} day={onlyGroup.day} />
+      )}
+      {onlyGroup && addButtons}
     </Sheet>
   );
 }

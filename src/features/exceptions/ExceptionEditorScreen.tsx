@@ -1,10 +1,10 @@
 import { useMemo, useReducer, useState } from 'react';
 
-import { extractCycle, generatePreviewId, isSameCycle } from '../../components/cycle/cycle';
 import { CycleEditor } from '../../components/cycle/CycleEditor';
 import { createCycleState, reduceCycle } from '../../components/cycle/cycleReducer';
 import { SchedulePreview } from '../../components/cycle/SchedulePreview';
 import { useEditorExit } from '../../components/useEditorExit';
+import { extractCycle, generatePreviewId, isSameCycle } from '../../domain/cycles';
 import { formatUnambiguousDate } from '../../domain/dateFormat';
 import { saveRotation } from '../../domain/exceptionEdits';
 import type { Schedule } from '../../domain/types';
@@ -37,34 +37,36 @@ function ExceptionEditor({ schedule, route, navigation }: ScreenProps & { schedu
   const today = useTodayInZone(profile.timeZone);
   const { saveException, deleteException, isSubmitting } = useExceptionActions(schedule);
 
-  const [stored] = useState(() => findException(rotations, rotationId));
-  const [template] = useState(
+  const [storedException] = useState(() => findException(rotations, rotationId));
+  const [initialException] = useState(
     () =>
-      stored ?? {
+      storedException ?? {
         ...createEmptyException(profile.id, date ?? today, generateId),
         effectiveUntil: null,
       },
   );
-  const [fields, setFields] = useState(() => extractExceptionFields(template));
+  const [fields, setFields] = useState(() => extractExceptionFields(initialException));
   const [uneditedCycle, setUneditedCycle] = useState(() =>
-    stored ? extractCycle(stored) : copyActiveCycle(rotations, template.effectiveFrom),
+    storedException
+      ? extractCycle(storedException)
+      : copyActiveCycle(rotations, initialException.effectiveFrom),
   );
   const [state, dispatch] = useReducer(reduceCycle, draftCycle ?? uneditedCycle, createCycleState);
 
   const isCycleEdited = !isSameCycle(state, uneditedCycle);
   const exitEditor = useEditorExit(
-    isCycleEdited || !hasSameFields(fields, extractExceptionFields(template)),
+    isCycleEdited || !hasSameFields(fields, extractExceptionFields(initialException)),
   );
   const draft = useMemo(
-    () => buildException(template, fields, state, generatePreviewId),
-    [template, fields, state],
+    () => buildException(initialException, fields, state, generatePreviewId),
+    [initialException, fields, state],
   );
   const firstDayText = formatUnambiguousDate(fields.effectiveFrom, today);
 
   function changeFields(nextFields: ExceptionFields) {
     setFields(nextFields);
     // A new exception follows the rotation of its first day until the user edits the cycle.
-    if (!stored && !isCycleEdited && nextFields.effectiveFrom !== fields.effectiveFrom) {
+    if (!storedException && !isCycleEdited && nextFields.effectiveFrom !== fields.effectiveFrom) {
       const cycle = copyActiveCycle(rotations, nextFields.effectiveFrom);
       setUneditedCycle(cycle);
       dispatch({ type: 'replaceCycle', cycle });
@@ -72,7 +74,7 @@ function ExceptionEditor({ schedule, route, navigation }: ScreenProps & { schedu
   }
 
   async function saveDraft() {
-    const exception = buildException(template, fields, state, generateId);
+    const exception = buildException(initialException, fields, state, generateId);
     if (await saveException(exception, `Schedule changes from ${firstDayText}`)) exitEditor();
   }
 
@@ -81,7 +83,7 @@ function ExceptionEditor({ schedule, route, navigation }: ScreenProps & { schedu
     <Screen
       header={
         <ModalHeader
-          title={stored ? 'Edit exception' : 'New exception'}
+          title={storedException ? 'Edit exception' : 'New exception'}
           isBusy={isSubmitting}
           onClose={() => navigation.goBack()}
           onConfirm={saveDraft}
@@ -120,11 +122,11 @@ function ExceptionEditor({ schedule, route, navigation }: ScreenProps & { schedu
         error={errors.note}
         onChange={(note) => setFields({ ...fields, note })}
       />
-      {stored && (
+      {storedException && (
         <Button
           variant="danger"
           label="Delete exception"
-          onPress={async () => (await deleteException(stored)) && exitEditor()}
+          onPress={async () => (await deleteException(storedException)) && exitEditor()}
         />
       )}
     </Screen>

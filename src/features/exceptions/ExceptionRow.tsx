@@ -6,6 +6,12 @@ import { memo } from 'react';
 import { View } from 'react-native';
 
 import { ShiftIconTile } from '../../components/ShiftIcon';
+import {
+  formatExceptionContent,
+  formatExceptionPeriod,
+  getOneDayShiftType,
+  isLeave,
+} from '../../domain/exceptionSummary';
 import type { LocalDate, RotationException } from '../../domain/types';
 import { RADII, SCREEN_MARGIN } from '../../theme/metrics';
 import { IconTile } from '../../ui/Icon';
@@ -13,12 +19,6 @@ import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
 import { createStylesHook, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
-import {
-  formatExceptionContent,
-  formatExceptionPeriod,
-  getOneDayShiftType,
-  isLeave,
-} from '../../domain/exceptionSummary';
 
 function ExceptionTile({ exception }: { exception: RotationException }) {
   const { colors, palette } = useTheme();

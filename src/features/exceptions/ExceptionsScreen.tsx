@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { PastToggle } from '../../components/PastToggle';
 import { RecoverySleepPrompt } from '../../components/RecoverySleepPrompt';
+import { isLeave } from '../../domain/exceptionSummary';
 import type { RotationException, Schedule } from '../../domain/types';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useSchedule, useSettings, useTodayInZone } from '../../store/plannerContext';
@@ -18,7 +19,6 @@ import { ModalHeader } from '../../ui/ModalHeader';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { ExceptionRow } from './ExceptionRow';
-import { isLeave } from '../../domain/exceptionSummary';
 import { partitionExceptions } from './partitionExceptions';
 import { useExceptionActions } from './useExceptionActions';
 

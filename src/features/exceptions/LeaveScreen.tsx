@@ -40,25 +40,25 @@ function LeaveEditor({ schedule, route, navigation }: ScreenProps & { schedule: 
   const today = useTodayInZone(profile.timeZone);
   const { saveException, deleteException, isSubmitting } = useExceptionActions(schedule);
 
-  const [stored] = useState(() => findException(schedule.rotations, rotationId));
-  const [template] = useState(
-    () => stored ?? createEmptyException(profile.id, date ?? today, generateId),
+  const [storedLeave] = useState(() => findException(schedule.rotations, rotationId));
+  const [initialLeave] = useState(
+    () => storedLeave ?? createEmptyException(profile.id, date ?? today, generateId),
   );
-  const [fields, setFields] = useState(() => extractExceptionFields(template));
-  const exitEditor = useEditorExit(!hasSameFields(fields, extractExceptionFields(template)));
+  const [fields, setFields] = useState(() => extractExceptionFields(initialLeave));
+  const exitEditor = useEditorExit(!hasSameFields(fields, extractExceptionFields(initialLeave)));
 
-  const leave = applyExceptionFields(template, fields);
+  const leave = applyExceptionFields(initialLeave, fields);
   const errors = findRotationErrors(leave);
   const { effectiveFrom, effectiveUntil } = fields;
   // The note is not a dependency, so typing does not search the schedule again.
-  const outcome = useMemo(() => {
-    const period = { ...template, effectiveFrom, effectiveUntil };
+  const preview = useMemo(() => {
+    const period = { ...initialLeave, effectiveFrom, effectiveUntil };
     if (!isTemporaryException(period) || period.effectiveUntil < effectiveFrom) return null;
     return {
       summary: summarizeLeave(schedule, period, { today, hour24 }),
       rotations: saveRotation(schedule, period).rotations,
     };
-  }, [schedule, template, effectiveFrom, effectiveUntil, today, hour24]);
+  }, [schedule, initialLeave, effectiveFrom, effectiveUntil, today, hour24]);
 
   async function saveLeave() {
     const successTitle = `Leave saved for ${formatExceptionPeriod(leave, today)}`;
@@ -69,7 +69,7 @@ function LeaveEditor({ schedule, route, navigation }: ScreenProps & { schedule: 
     <Screen
       header={
         <ModalHeader
-          title={stored ? 'Edit leave' : 'Add leave'}
+          title={storedLeave ? 'Edit leave' : 'Add leave'}
           isBusy={isSubmitting}
           onClose={() => navigation.goBack()}
           onConfirm={saveLeave}
@@ -82,18 +82,18 @@ function LeaveEditor({ schedule, route, navigation }: ScreenProps & { schedule: 
         isLastDayOptional={false}
         onChange={setFields}
       />
-      {outcome && (
+      {preview && (
         <>
           <ListCard>
             <Row
               leading={<IconTile glyph={TreePalm} swatch={palette.green} />}
-              title={outcome.summary.length}
-              subtitle={outcome.summary.nextShift}
+              title={preview.summary.length}
+              subtitle={preview.summary.nextShift}
             />
           </ListCard>
           <SchedulePreview
             title={`${profile.name}, with this leave`}
-            rotations={outcome.rotations}
+            rotations={preview.rotations}
             from={effectiveFrom}
           />
         </>
@@ -104,11 +104,11 @@ function LeaveEditor({ schedule, route, navigation }: ScreenProps & { schedule: 
         error={errors.note}
         onChange={(note) => setFields({ ...fields, note })}
       />
-      {stored && (
+      {storedLeave && (
         <Button
           variant="danger"
           label="Delete leave"
-          onPress={async () => (await deleteException(stored)) && exitEditor()}
+          onPress={async () => (await deleteException(storedLeave)) && exitEditor()}
         />
       )}
     </Screen>

@@ -1,4 +1,4 @@
-import { applyCycle, createBlankCycle, extractCycle } from '../../components/cycle/cycle';
+import { applyCycle, createBlankCycle, extractCycle } from '../../domain/cycles';
 import { addDays, countDaysBetween, getEarlierDate } from '../../domain/dates';
 import { createDaysOffException } from '../../domain/exceptionEdits';
 import { MAX_DATE } from '../../domain/limits';
@@ -63,10 +63,10 @@ export function copyActiveCycle(rotations: readonly Rotation[], date: LocalDate)
 }
 
 export function buildException(
-  template: RotationException,
+  exception: RotationException,
   fields: ExceptionFields,
   cycle: Cycle,
   generateId: IdGenerator,
 ): RotationException {
-  return applyCycle(applyExceptionFields(template, fields), cycle, generateId);
+  return applyCycle(applyExceptionFields(exception, fields), cycle, generateId);
 }

@@ -7,12 +7,12 @@ import { expandShifts, findFirstShift } from '../../domain/shifts';
 import { formatCount } from '../../domain/textFormat';
 import { formatTime } from '../../domain/timeFormat';
 import type { Schedule, TemporaryException } from '../../domain/types';
-import type { FormatOptions } from './saveQuestion';
+import type { FormatOptions } from './saveConfirmation';
 
 /** Counting the shifts of a longer range would delay each keystroke. */
 const MAX_COUNTED_DAYS = 366;
 
-export interface LeaveSummary {
+interface LeaveSummary {
   /** "7 days off, instead of 4 shifts". */
   length: string;
   /** "Back on Thu 19 Mar: Night, 18:00". */

@@ -1,8 +1,7 @@
-import { compareStrings } from '../../domain/collections';
-import { getRotationDay, isException, isTemporaryException } from '../../domain/rotations';
+import { compareByEffectiveFrom, findRepeatingRotation, isException } from '../../domain/rotations';
 import type { LocalDate, Rotation, RotationException } from '../../domain/types';
 
-export interface ExceptionPartition {
+interface ExceptionPartition {
   /** In force on `today` or later, earliest first. */
   current: RotationException[];
   /** Ended, or replaced by a later permanent exception, latest first. */
@@ -13,14 +12,11 @@ export function partitionExceptions(
   rotations: readonly Rotation[],
   today: LocalDate,
 ): ExceptionPartition {
-  const repeatingRotations = rotations.filter((rotation) => !isTemporaryException(rotation));
-  const activeId = getRotationDay(repeatingRotations, today).rotation?.id;
+  const activeId = findRepeatingRotation(rotations, today)?.id;
   const isPast = ({ id, effectiveFrom, effectiveUntil }: RotationException) =>
     effectiveUntil === null ? effectiveFrom <= today && id !== activeId : effectiveUntil < today;
 
-  const exceptions = rotations
-    .filter(isException)
-    .sort((first, second) => compareStrings(first.effectiveFrom, second.effectiveFrom));
+  const exceptions = rotations.filter(isException).sort(compareByEffectiveFrom);
   return {
     current: exceptions.filter((exception) => !isPast(exception)),
     past: exceptions.filter(isPast).reverse(),

@@ -1,12 +1,12 @@
 import { useCallback, useRef } from 'react';
 
 import { DELETE_FAILURE_TITLE, useSubmit } from '../../components/useSubmit';
+import { isLeave } from '../../domain/exceptionSummary';
 import type { RotationException, Schedule } from '../../domain/types';
 import { findRotationErrors } from '../../domain/validation/rotationValidator';
 import type { Dialog } from '../../platform/services';
 import { useCommands, useServices, useSettings, useTodayInZone } from '../../store/plannerContext';
-import { isLeave } from '../../domain/exceptionSummary';
-import { buildSaveQuestion, describeException } from './saveQuestion';
+import { buildSaveConfirmation, describeException } from './saveConfirmation';
 
 /** Both actions ask first where needed, and resolve to true once the change is stored. */
 export function useExceptionActions({ profile, rotations }: Schedule) {
@@ -36,8 +36,8 @@ export function useExceptionActions({ profile, rotations }: Schedule) {
       showToast({ kind: 'error', title: errorMessage });
       return false;
     }
-    const question = buildSaveQuestion(rotations, exception, { today, hour24 });
-    if (question && !(await askQuestion(question))) return false;
+    const confirmation = buildSaveConfirmation(rotations, exception, { today, hour24 });
+    if (confirmation && !(await askQuestion(confirmation))) return false;
     return submit(() => commands.saveRotation(exception), { successTitle });
   }
 

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { formatUnambiguousDate } from '../../domain/dateFormat';
-import { getRotationDay, isTemporaryException } from '../../domain/rotations';
+import { findRepeatingRotation } from '../../domain/rotations';
 import type { LocalDate, Rotation } from '../../domain/types';
 import { MIN_TOUCH_SIZE } from '../../theme/metrics';
 import { Notice } from '../../ui/Notice';
@@ -15,8 +15,7 @@ interface PastDatesNoticeProps {
 }
 
 export function PastDatesNotice({ rotations, today, onChangeFromDate }: PastDatesNoticeProps) {
-  const repeatingRotations = rotations.filter((rotation) => !isTemporaryException(rotation));
-  const replacementDate = getRotationDay(repeatingRotations, today).rotation?.effectiveFrom;
+  const replacementDate = findRepeatingRotation(rotations, today)?.effectiveFrom;
   const message = replacementDate
     ? `Changes here apply to past dates only. An exception has replaced this rotation since ${formatUnambiguousDate(replacementDate, today)}.`
     : 'Changes here apply to past dates too.';

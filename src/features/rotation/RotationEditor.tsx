@@ -1,18 +1,18 @@
 import { useReducer, useState } from 'react';
 
-import {
-  applyCycle,
-  createBlankCycle,
-  extractCycle,
-  generatePreviewId,
-  isSameCycle,
-} from '../../components/cycle/cycle';
 import { CycleEditor } from '../../components/cycle/CycleEditor';
 import { createCycleState, reduceCycle } from '../../components/cycle/cycleReducer';
 import { PatternPicker } from '../../components/cycle/PatternPicker';
 import { SchedulePreview } from '../../components/cycle/SchedulePreview';
 import { useEditorExit } from '../../components/useEditorExit';
 import { useSubmit } from '../../components/useSubmit';
+import {
+  applyCycle,
+  createBlankCycle,
+  extractCycle,
+  generatePreviewId,
+  isSameCycle,
+} from '../../domain/cycles';
 import type { LocalDate, Profile, Rotation } from '../../domain/types';
 import { hasErrors } from '../../domain/validation/createValidator';
 import { findRotationErrors } from '../../domain/validation/rotationValidator';
@@ -50,25 +50,25 @@ export function RotationEditor({ profile, rotations, isStored }: RotationEditorP
   const { submit, isSubmitting } = useSubmit();
   const today = useTodayInZone(profile.timeZone);
 
-  const [initialBase] = useState(() => rotations.find(({ isBase }) => isBase));
-  const [template] = useState(
-    () => initialBase ?? createBaseRotation(generateId(), profile.id, today),
+  const [existingBase] = useState(() => rotations.find(({ isBase }) => isBase));
+  const [initialRotation] = useState(
+    () => existingBase ?? createBaseRotation(generateId(), profile.id, today),
   );
   const [initialCycle] = useState(() =>
-    initialBase ? extractCycle(initialBase) : createBlankCycle(today),
+    existingBase ? extractCycle(existingBase) : createBlankCycle(today),
   );
   const [state, dispatch] = useReducer(reduceCycle, initialCycle, createCycleState);
-  const [isChoosingFirstPattern, setIsChoosingFirstPattern] = useState(!initialBase);
+  const [isChoosingFirstPattern, setIsChoosingFirstPattern] = useState(!existingBase);
 
   const hasChanges = !isSameCycle(state, initialCycle);
   const exitEditor = useEditorExit(hasChanges);
   const referenceDate = { date: today, label: 'today' };
-  const previewRotation = applyCycle(template, state, generatePreviewId);
+  const previewRotation = applyCycle(initialRotation, state, generatePreviewId);
   const errors = findRotationErrors(previewRotation);
 
   async function saveRotation() {
     if (hasErrors(errors)) return;
-    const rotation = applyCycle(template, state, generateId);
+    const rotation = applyCycle(initialRotation, state, generateId);
     if (!isStored) {
       exitEditor(() =>
         navigation.popTo('ProfileEditor', { draftRotation: rotation }, { merge: true }),
@@ -120,7 +120,7 @@ export function RotationEditor({ profile, rotations, isStored }: RotationEditorP
         />
       }
     >
-      {isStored && initialBase && (
+      {isStored && existingBase && (
         <PastDatesNotice
           rotations={rotations}
           today={today}

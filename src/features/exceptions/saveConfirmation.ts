@@ -1,11 +1,15 @@
-import { compareStrings } from '../../domain/collections';
 import { formatUnambiguousDate } from '../../domain/dateFormat';
 import { findOverriddenExceptions, findRotationWithSamePeriod } from '../../domain/exceptionEdits';
-import { comparePrecedence, isException, isTemporaryException } from '../../domain/rotations';
+import { formatExceptionContent, formatExceptionPeriod } from '../../domain/exceptionSummary';
+import {
+  compareByEffectiveFrom,
+  comparePrecedence,
+  isException,
+  isTemporaryException,
+} from '../../domain/rotations';
 import { truncateMiddle } from '../../domain/textFormat';
 import type { LocalDate, Rotation, RotationException } from '../../domain/types';
 import type { Dialog } from '../../platform/services';
-import { formatExceptionContent, formatExceptionPeriod } from '../../domain/exceptionSummary';
 
 export interface FormatOptions {
   today: LocalDate;
@@ -26,21 +30,20 @@ export function describeException(exception: RotationException, options: FormatO
 
 /** One line each, by start date. When there are too many, those with a note are the ones named. */
 function formatExceptionLines(exceptions: RotationException[], options: FormatOptions): string {
-  const compareByStart = (first: RotationException, second: RotationException) =>
-    compareStrings(first.effectiveFrom, second.effectiveFrom);
   const lines = [...exceptions]
     .sort(
       (first, second) =>
-        Number(first.note === null) - Number(second.note === null) || compareByStart(first, second),
+        Number(first.note === null) - Number(second.note === null) ||
+        compareByEffectiveFrom(first, second),
     )
     .slice(0, MAX_LISTED_COUNT)
-    .sort(compareByStart)
+    .sort(compareByEffectiveFrom)
     .map((exception) => `• ${describeException(exception, options)}`);
   const unlistedCount = exceptions.length - lines.length;
   return [...lines, ...(unlistedCount > 0 ? [`• and ${unlistedCount} more`] : [])].join('\n');
 }
 
-function listSections(
+function formatSections(
   sections: [heading: string, exceptions: RotationException[]][],
   options: FormatOptions,
 ): string[] {
@@ -49,8 +52,8 @@ function listSections(
     .map(([heading, exceptions]) => `${heading}\n${formatExceptionLines(exceptions, options)}`);
 }
 
-/** Returns the question to ask before `exception` is saved, or null when it affects no other. */
-export function buildSaveQuestion(
+/** Returns the dialog to show before `exception` is saved, or null when it affects no other. */
+export function buildSaveConfirmation(
   rotations: readonly Rotation[],
   exception: RotationException,
   options: FormatOptions,
@@ -59,7 +62,7 @@ export function buildSaveQuestion(
     const overridden = findOverriddenExceptions(rotations, exception);
     if (overridden.length === 0) return null;
     const lastDate = exception.effectiveUntil;
-    const sections = listSections(
+    const sections = formatSections(
       [
         ['This replaces:', overridden.filter((other) => other.effectiveUntil <= lastDate)],
         [
@@ -78,15 +81,15 @@ export function buildSaveQuestion(
 
   const others = rotations.filter(isException).filter(({ id }) => id !== exception.id);
   const replaced = findRotationWithSamePeriod(others, exception);
-  const stillInForce = others.filter(
+  const higherPrecedenceExceptions = others.filter(
     (other) =>
       comparePrecedence(other, exception) > 0 &&
       (other.effectiveUntil === null || other.effectiveUntil >= exception.effectiveFrom),
   );
-  const sections = listSections(
+  const sections = formatSections(
     [
       ['This replaces:', others.filter((other) => other === replaced)],
-      ['These still apply on their dates:', stillInForce],
+      ['These still apply on their dates:', higherPrecedenceExceptions],
     ],
     options,
   );
@@ -94,6 +97,8 @@ export function buildSaveQuestion(
   return {
     title: replaced ? 'Replace the exception on this date?' : 'Other changes stay in force',
     message: sections.join('\n\n'),
-    actions: [{ id: 'save', label: replaced ? 'Replace' : 'Save', isDestructive: !!replaced }],
+    actions: [
+      { id: 'save', label: replaced ? 'Replace' : 'Save', isDestructive: replaced !== undefined },
+    ],
   };
 }

@@ -1,46 +1,12 @@
 import { clipIntervals, mergeIntervals, sumDurationsMin } from '../../domain/intervals';
 import { getSegmentEndMinute } from '../../domain/segments';
-import { isSameShiftType, listCycleDays, replaceCycleDays } from '../../domain/shiftTypes';
+import { isSameShiftType } from '../../domain/shiftTypes';
 import { formatList } from '../../domain/textFormat';
 import { getMinuteOfDay, MINUTES_PER_DAY, MS_PER_MINUTE } from '../../domain/times';
-import type { Cycle, IdGenerator, LocalDate, Rotation, ShiftType } from '../../domain/types';
+import type { Cycle, ShiftType } from '../../domain/types';
 import { hasNextDayOverlap } from './shiftForm';
 
-const BLANK_CYCLE_LENGTH = 7;
 const MAX_NAMED_OVERLAP_COUNT = 4;
-
-export function createBlankCycle(anchorDate: LocalDate): Cycle {
-  return { anchorDate, days: Array.from({ length: BLANK_CYCLE_LENGTH }, () => []) };
-}
-
-export function extractCycle(rotation: Rotation): Cycle {
-  return { anchorDate: rotation.anchorDate, days: listCycleDays(rotation) };
-}
-
-/** Returns `rotation` with `cycle`. Segments that remain keep their ids. */
-export function applyCycle<Target extends Rotation>(
-  rotation: Target,
-  { anchorDate, days }: Cycle,
-  generateId: IdGenerator,
-): Target {
-  return replaceCycleDays({ ...rotation, anchorDate }, days, generateId);
-}
-
-/** For a rotation that is drawn or validated and never stored. */
-export function generatePreviewId(): string {
-  return 'preview';
-}
-
-export function hasSameDays(first: Cycle['days'], second: Cycle['days']): boolean {
-  return (
-    first.length === second.length &&
-    first.every((day, cycleDay) => isSameShiftType(day, second[cycleDay] ?? []))
-  );
-}
-
-export function isSameCycle(first: Cycle, second: Cycle): boolean {
-  return first.anchorDate === second.anchorDate && hasSameDays(first.days, second.days);
-}
 
 /** Returns wall-clock minutes. Time that two shifts cover counts once. */
 export function getAverageWeeklyMin(days: Cycle['days']): number {

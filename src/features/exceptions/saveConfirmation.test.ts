@@ -7,7 +7,7 @@ import {
   DAY_SHIFT,
   NIGHT_SHIFT,
 } from '../../testing/builders';
-import { buildSaveQuestion } from './saveQuestion';
+import { buildSaveConfirmation } from './saveConfirmation';
 
 const OPTIONS = { today: '2026-03-12', hour24: true } as const;
 const BASE = buildRotation([DAY_SHIFT, DAY_OFF]);
@@ -23,18 +23,18 @@ function buildDaysOff(
 describe('a temporary exception', () => {
   const leave = buildDaysOff('2026-03-16', '2026-03-29');
 
-  test('needs no question over the base rotation', () => {
-    expect(buildSaveQuestion([BASE], leave, OPTIONS)).toBeNull();
+  test('needs no confirmation over the base rotation', () => {
+    expect(buildSaveConfirmation([BASE], leave, OPTIONS)).toBeNull();
   });
 
-  test('needs no question about its own stored version', () => {
-    expect(buildSaveQuestion([BASE, leave], { ...leave, note: 'Spain' }, OPTIONS)).toBeNull();
+  test('needs no confirmation about its own stored version', () => {
+    expect(buildSaveConfirmation([BASE, leave], { ...leave, note: 'Spain' }, OPTIONS)).toBeNull();
   });
 
   test('names the date, shift and note of a day that it replaces', () => {
     const cover = { ...buildOneDayException('2026-03-18', NIGHT_SHIFT), note: 'Cover' };
 
-    expect(buildSaveQuestion([BASE, cover], leave, OPTIONS)?.message).toBe(
+    expect(buildSaveConfirmation([BASE, cover], leave, OPTIONS)?.message).toBe(
       'This replaces:\n• Wed 18 Mar: Night 19:00–07:00 next day, “Cover”',
     );
   });
@@ -42,7 +42,7 @@ describe('a temporary exception', () => {
   test('says up to which date it trims a longer exception', () => {
     const course = buildDaysOff('2026-03-28', '2026-04-02');
 
-    expect(buildSaveQuestion([BASE, course], leave, OPTIONS)?.message).toBe(
+    expect(buildSaveConfirmation([BASE, course], leave, OPTIONS)?.message).toBe(
       'This replaces the days up to Sun 29 Mar of:\n• 28 Mar – 2 Apr: 6 days off',
     );
   });
@@ -53,7 +53,7 @@ describe('a temporary exception', () => {
     );
     const wedding = buildDaysOff('2026-03-28', '2026-03-28', 'Wedding');
 
-    expect(buildSaveQuestion([...changedDays, wedding], leave, OPTIONS)?.message).toMatch(
+    expect(buildSaveConfirmation([...changedDays, wedding], leave, OPTIONS)?.message).toMatch(
       /“Wedding”\n• and 5 more$/,
     );
   });
@@ -62,16 +62,16 @@ describe('a temporary exception', () => {
 describe('a permanent exception', () => {
   const exception = buildDaysOff('2026-04-01', null);
 
-  test('needs no question about exceptions that it follows', () => {
+  test('needs no confirmation about exceptions that it follows', () => {
     const earlier = [buildDaysOff('2026-03-01', null), buildDaysOff('2026-03-20', '2026-03-31')];
 
-    expect(buildSaveQuestion([BASE, ...earlier], exception, OPTIONS)).toBeNull();
+    expect(buildSaveConfirmation([BASE, ...earlier], exception, OPTIONS)).toBeNull();
   });
 
   test('offers to replace the one with the same start date', () => {
     const previous = buildDaysOff('2026-04-01', null, 'Retired');
 
-    expect(buildSaveQuestion([BASE, previous], exception, OPTIONS)).toMatchObject({
+    expect(buildSaveConfirmation([BASE, previous], exception, OPTIONS)).toMatchObject({
       message: 'This replaces:\n• From Wed 1 Apr: Every day off, “Retired”',
       actions: [{ label: 'Replace' }],
     });
@@ -80,7 +80,7 @@ describe('a permanent exception', () => {
   test('names the later and temporary ones that stay in force', () => {
     const others = [buildDaysOff('2027-01-04', null), buildDaysOff('2026-03-30', '2026-04-01')];
 
-    expect(buildSaveQuestion([BASE, ...others], exception, OPTIONS)?.message).toBe(
+    expect(buildSaveConfirmation([BASE, ...others], exception, OPTIONS)?.message).toBe(
       'These still apply on their dates:\n• 30 Mar – 1 Apr: 3 days off\n• From Mon 4 Jan 2027: Every day off',
     );
   });

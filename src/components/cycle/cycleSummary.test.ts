@@ -1,5 +1,5 @@
 import { buildSegment, DAY_OFF, DAY_SHIFT, NIGHT_SHIFT } from '../../testing/builders';
-import { findOverlapNotice, getAverageWeeklyMin, listRunPositions } from './cycle';
+import { findOverlapNotice, getAverageWeeklyMin, listRunPositions } from './cycleSummary';
 
 const EARLY_SHIFT = [buildSegment('06:00', '14:00')];
 
