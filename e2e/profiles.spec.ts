@@ -57,10 +57,7 @@ test.describe('with three profiles', () => {
     await page.getByRole('tab', { name: 'Profiles' }).click();
   });
 
-  test('acceptance check 11: the profile dragged to the top goes on the widget', async ({
-    page,
-    app,
-  }) => {
+  test('the profile dragged to the top goes on the widget', async ({ page, app }) => {
     await dragToTop(page, 'Partner');
 
     await expect(getCard(page, 'Partner')).toContainText('On widget');

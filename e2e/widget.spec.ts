@@ -31,7 +31,11 @@ async function dragProfile(page: Page, name: string, targetName: string): Promis
   await page.mouse.up();
 }
 
-test("shows B's today after B is moved to the top", async ({ page, app, openApp }) => {
+test("acceptance check 11: the widget shows B's today after B is moved to the top", async ({
+  page,
+  app,
+  openApp,
+}) => {
   await openApp({ data });
   await expect.poll(() => readWidgetLabel(app)).toContain('A, Thu 12, Day, 07:00 to 19:00');
   await page.getByRole('tab', { name: 'Profiles' }).click();

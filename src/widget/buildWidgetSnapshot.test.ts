@@ -99,6 +99,21 @@ describe('content', () => {
     expect(getContent(data).headline).toBe('Off today');
   });
 
+  test('does not deny later shifts when their dates are not entered', () => {
+    const data = buildWidgetData([buildOneDayException('2026-03-12', DAY_SHIFT)]);
+
+    expect(getContent(data, '2026-03-12T20:00Z').footnote).toBe('Next shift not entered');
+  });
+
+  test('gives the duration of a shift over 24 hours beside its departure', () => {
+    const shift = [buildSegment('08:00', '10:00', { overnight: true })];
+    const data = buildWidgetData([buildOneDayException('2026-03-12', shift)], {
+      travelBeforeMin: 30,
+    });
+
+    expect(getContent(data, '2026-03-12T06:00Z').footnote).toBe('26 h · Set off 07:30');
+  });
+
   test('does not promise a day off after the last entered night', () => {
     const data = buildWidgetData([buildOneDayException('2026-03-11', NIGHT_SHIFT)]);
 

@@ -20,7 +20,7 @@ import {
   type DeviceDay,
 } from './widgetContent';
 
-export const SNAPSHOT_DAY_COUNT = 62;
+const SNAPSHOT_DAY_COUNT = 62;
 /** The medium widget shows the current date and the following six. */
 export const WEEK_DAY_COUNT = 7;
 
@@ -84,7 +84,12 @@ export function buildWidgetSnapshot(
   const today = getLocalDate(nowUtc, deviceTimeZone);
   const range = createDateRange(today, SNAPSHOT_DAY_COUNT + WEEK_DAY_COUNT - 1);
   const days = listDeviceDays(schedule, range, deviceTimeZone);
-  const options = { profile: schedule.profile, deviceTimeZone, hour24: settings.hour24 };
+  const options = {
+    profile: schedule.profile,
+    hasUnknownDates: getLastKnownDate(schedule.rotations) !== null,
+    deviceTimeZone,
+    hour24: settings.hour24,
+  };
   const dayEntries = days
     .slice(0, SNAPSHOT_DAY_COUNT)
     .flatMap((day, dayIndex) => buildDayEntries(day, dayIndex, options));

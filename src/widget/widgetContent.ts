@@ -1,10 +1,11 @@
 import { formatShortWeekday, formatUnambiguousDate } from '../domain/dateFormat';
 import { countDaysBetween, getDayOfMonth } from '../domain/dates';
+import { getDurationMin, sumDurationsMin } from '../domain/intervals';
 import { getSegmentLabel, getSegmentPaletteName, getShiftKind } from '../domain/segments';
 import { getDepartureUtc, type Shift } from '../domain/shifts';
 import { formatCount, truncateMiddle } from '../domain/textFormat';
 import { formatDuration, formatInstantTime } from '../domain/timeFormat';
-import { MS_PER_MINUTE } from '../domain/times';
+import { MINUTES_PER_DAY } from '../domain/times';
 import { getLocalDate } from '../domain/timeZones';
 import type { LocalDate, Profile } from '../domain/types';
 import type { WidgetBadge, WidgetContent } from './snapshotTypes';
@@ -53,6 +54,8 @@ export interface DeviceDay {
 
 export interface ContentOptions {
   profile: Profile;
+  /** True when the schedule is unknown after its last entered date. */
+  hasUnknownDates: boolean;
   deviceTimeZone: string;
   hour24: boolean;
 }
@@ -70,7 +73,7 @@ function formatFootnoteLabel({ segment }: Shift): string {
 }
 
 function formatNextShift({ date, nextShift }: DeviceDay, options: ContentOptions): string {
-  if (!nextShift) return 'No shifts ahead';
+  if (!nextShift) return options.hasUnknownDates ? 'Next shift not entered' : 'No shifts ahead';
   const startDate = getLocalDate(nextShift.startUtc, options.deviceTimeZone);
   const dayOffset = countDaysBetween(date, startDate);
   const prefix = `Next: ${formatFootnoteLabel(nextShift)}`;
@@ -102,11 +105,11 @@ function formatTimeLines(shifts: readonly Shift[], options: ContentOptions): str
 function formatShiftFootnote(day: DeviceDay, instantUtc: number, options: ContentOptions): string {
   const pendingShift = day.shifts.find(({ endUtc }) => endUtc > instantUtc);
   if (!pendingShift) return formatNextShift(day, options);
-  if (options.profile.travelBeforeMin > 0) {
-    return `Set off ${formatDeviceTime(getDepartureUtc(pendingShift, options.profile), options)}`;
-  }
-  const totalMs = day.shifts.reduce((sum, { startUtc, endUtc }) => sum + endUtc - startUtc, 0);
-  return formatDuration(totalMs / MS_PER_MINUTE);
+  const duration = formatDuration(sumDurationsMin(day.shifts));
+  if (options.profile.travelBeforeMin === 0) return duration;
+  const departure = `Set off ${formatDeviceTime(getDepartureUtc(pendingShift, options.profile), options)}`;
+  // Without its duration, a 26-hour "08:00–10:00" reads as two hours.
+  return getDurationMin(pendingShift) > MINUTES_PER_DAY ? `${duration} · ${departure}` : departure;
 }
 
 function buildCarriedContent(shift: Shift, day: DeviceDay, options: ContentOptions): WidgetContent {
