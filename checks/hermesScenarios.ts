@@ -107,7 +107,7 @@ const SCENARIOS: Record<string, (services: Services) => unknown> = {
     if (!result.ok) throw new Error(`parseProfileFile failed: ${result.errorMessage}`);
     const update = previewProfileUpdate(schedules[0], result.data, schedules);
     return [
-      createImportedSchedule(result.data, schedules, NOW_UTC, createIdGenerator()),
+      createImportedSchedule(result.data, schedules, createIdGenerator()),
       applyProfileUpdate(update, new Set(), createIdGenerator()),
     ];
   },

@@ -4,14 +4,13 @@ import { readHousehold } from '../testing/readHousehold';
 import { transferProfile } from '../testing/transferProfile';
 import { createImportedSchedule, createUniqueName } from './profileImport';
 
-const NOW_UTC = Date.parse('2026-03-12T09:41Z');
 const [me, partner] = readHousehold().schedules;
 
 async function importProfile(storedSchedules, incoming) {
   const data = buildPlannerData(storedSchedules);
   const planner = await openTestPlanner(data);
   await planner.commands.addSchedule(
-    createImportedSchedule(incoming, data.schedules, NOW_UTC, generateTestId),
+    createImportedSchedule(incoming, data.schedules, generateTestId),
   );
   return (await planner.readStoredData()).schedules;
 }
@@ -25,6 +24,12 @@ test('keeps the ids, name and colour of a profile that is not stored yet', async
     profile: { id: partner.profile.id, name: 'Partner', color: partner.profile.color },
     rotations: incoming.rotations,
   });
+});
+
+test('keeps the time at which the sender last changed the profile', async () => {
+  const [imported] = await importProfile([], transferProfile(partner));
+
+  expect(imported.profile.updatedAt).toBe(partner.profile.updatedAt);
 });
 
 test('adds a stored profile again without touching the original', async () => {

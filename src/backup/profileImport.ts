@@ -25,11 +25,11 @@ export function createUniqueName(name: string, schedules: readonly Schedule[]): 
 /**
  * Returns the schedule to add for a profile file, with a name and colour that tell it apart. It
  * keeps the file's profile id, by which later files update it, unless that profile is stored already.
+ * It also keeps `updatedAt`, so that a later file is compared with this one and not with the import.
  */
 export function createImportedSchedule(
   incoming: Schedule,
   schedules: readonly Schedule[],
-  nowUtc: number,
   generateId: IdGenerator,
 ): Schedule {
   const schedule = findStoredSchedule(incoming, schedules)
@@ -39,15 +39,12 @@ export function createImportedSchedule(
   const isColorUsed = schedules.some(
     ({ profile }) => profile.color.toUpperCase() === color.toUpperCase(),
   );
-  const timestamp = new Date(nowUtc).toISOString();
   return {
     ...schedule,
     profile: {
       ...schedule.profile,
       name: createUniqueName(name, schedules),
       color: isColorUsed ? getLeastUsedColor(schedules) : color,
-      createdAt: timestamp,
-      updatedAt: timestamp,
     },
   };
 }

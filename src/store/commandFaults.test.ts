@@ -44,7 +44,7 @@ const ARGUMENTS_BY_COMMAND = {
 };
 
 const incoming = buildSchedule({ ...newSchedule, profile: me.profile });
-const importedCopy = createImportedSchedule(me, [me], 0, generateTestId);
+const importedCopy = createImportedSchedule(me, [me], generateTestId);
 
 function mergeIncoming(stored) {
   const update = previewProfileUpdate(stored, incoming, [stored]);

@@ -69,7 +69,7 @@ const STEPS = {
     commands.updateSchedule(profileId, (schedule) => initialSchedule ?? schedule),
   importCopy: (commands, { schedule, schedules }) =>
     commands.addSchedule(
-      createImportedSchedule(transferProfile(schedule), schedules, 0, generateTestId),
+      createImportedSchedule(transferProfile(schedule), schedules, generateTestId),
     ),
   importUpdate: (commands, { profileId, schedule, schedules, initialSchedule = schedule }) =>
     commands.updateSchedule(profileId, (stored) => {

@@ -26,7 +26,7 @@ interface PendingImport {
 /** `startImport` opens the picker. The caller renders `importPreview`, which previews the file. */
 export function useProfileImport() {
   const { services, commands, dataStore } = usePlanner();
-  const { generateId, getCurrentTime } = services;
+  const { generateId } = services;
   const { submit, isSubmitting } = useSubmit();
   const [pendingImport, setPendingImport] = useState<PendingImport | null>(null);
   const closePreview = () => setPendingImport(null);
@@ -39,7 +39,7 @@ export function useProfileImport() {
       const stored = findStoredSchedule(incoming, schedules);
       setPendingImport({
         incoming,
-        newSchedule: createImportedSchedule(incoming, schedules, getCurrentTime(), generateId),
+        newSchedule: createImportedSchedule(incoming, schedules, generateId),
         update: stored ? previewProfileUpdate(stored, incoming, schedules) : null,
       });
     },
