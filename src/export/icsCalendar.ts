@@ -1,4 +1,5 @@
 import {
+  escape,
   ICalAlarmType,
   ICalCalendar,
   ICalEventTransparency,
@@ -7,7 +8,7 @@ import {
 
 import { addDays, convertDateToWallMs } from '../domain/dates';
 import type { Interval, LocalDate } from '../domain/types';
-import { normalizeText } from './plainText';
+import { convertToSingleLine, normalizeText } from './plainText';
 
 export interface CalendarEvent {
   /** Stable across exports, so that importing a later file updates the event. */
@@ -49,8 +50,14 @@ function convertEventTime(time: CalendarEvent['time']): ICalEventData {
  * Returns an RFC 5545 calendar. ical-generator escapes and folds the text, but it keeps control
  * characters and omits the final CRLF.
  */
-export function serializeCalendar(events: readonly CalendarEvent[], exportedAtUtc: number): string {
-  const calendar = new ICalCalendar({ prodId: PRODUCT_ID });
+export function serializeCalendar(
+  events: readonly CalendarEvent[],
+  exportedAtUtc: number,
+  calendarName?: string,
+): string {
+  // ical-generator escapes the text of events, but not the name of the calendar.
+  const name = calendarName ? escape(convertToSingleLine(calendarName), false) : null;
+  const calendar = new ICalCalendar({ prodId: PRODUCT_ID, name });
   for (const { id, summary, description, time, alarmLeadMin = null } of events) {
     const event = calendar.createEvent({
       ...convertEventTime(time),

@@ -31,6 +31,18 @@ function buildOneShiftSchedule(profile = {}, shiftType = DAY_SHIFT) {
   return buildSchedule({ profile, rotations: [buildOneDayException('2026-03-12', shiftType)] });
 }
 
+test('names the calendar after its profile, on one escaped line', () => {
+  const schedule = buildOneShiftSchedule({ name: 'Lee,\nAnn' });
+
+  const ics = buildMonthIcs([schedule], {
+    month: '2026-03',
+    includePrivateData: false,
+    exportedAtUtc: EXPORTED_AT_UTC,
+  });
+
+  expect(ics).toContain('\r\nX-WR-CALNAME:Shifts for Lee\\, Ann\r\n');
+});
+
 describe('shifts', () => {
   test.each([
     ['2026-01', '2026-01-12T05:00:00Z'],
@@ -160,6 +172,14 @@ describe('day notes', () => {
 
     expect(exportEvents([schedule], { includePrivateData: true })).toMatchObject([
       { start: '2026-03-31', end: '2026-04-01', transparency: 'TRANSPARENT' },
+    ]);
+  });
+
+  test('are called "Note" when their text is blank', () => {
+    const schedule = buildSchedule({ notes: [buildNote({ text: ' ' })] });
+
+    expect(exportEvents([schedule], { includePrivateData: true })).toMatchObject([
+      { summary: 'Note' },
     ]);
   });
 

@@ -1,5 +1,5 @@
 import { getSegmentLabel } from '../domain/segments';
-import { truncateMiddle } from '../domain/textFormat';
+import { formatList, truncateMiddle } from '../domain/textFormat';
 import type { Schedule } from '../domain/types';
 import { serializeCalendar, type CalendarEvent } from './icsCalendar';
 import { collectMonthContents, type MonthContent, type MonthSelection } from './monthContent';
@@ -43,7 +43,7 @@ function listCommitmentEvents({ occurrences }: MonthContent): CalendarEvent[] {
 function listNoteEvents({ notes }: MonthContent): CalendarEvent[] {
   return notes.map(({ id, date, text }) => ({
     id: `note-${id}-${date}`,
-    summary: truncateMiddle(convertToSingleLine(text), MAX_NOTE_SUMMARY_LENGTH),
+    summary: truncateMiddle(convertToSingleLine(text), MAX_NOTE_SUMMARY_LENGTH) || 'Note',
     description: text,
     time: date,
   }));
@@ -63,5 +63,6 @@ export function buildMonthIcs(schedules: readonly Schedule[], options: MonthIcsO
       ...listNoteEvents(content),
     ].map((event) => ({ ...event, summary: summaryPrefix + event.summary }));
   });
-  return serializeCalendar(events, exportedAtUtc);
+  const names = formatList(schedules.map(({ profile }) => profile.name));
+  return serializeCalendar(events, exportedAtUtc, `Shifts for ${names}`);
 }
