@@ -78,6 +78,18 @@ describe('the PDF', () => {
     );
   });
 
+  test('says that a day with a window is known only in part', () => {
+    expect(buildPdfText({ lastKnownDate: '2026-03-12' })).toContain(
+      'Fri 13 Mar 18:00–22:30 4 h 30 min Later hours not known',
+    );
+  });
+
+  test('denies free time only for the days that are entered', () => {
+    expect(buildPdfText({ windows: [], lastKnownDate: '2026-03-14' })).toContain(
+      'No shared free time on the days entered',
+    );
+  });
+
   test('marks a day with a clock change', () => {
     const range = { from: '2026-03-29', to: '2026-03-29' } as const;
 
@@ -106,6 +118,14 @@ describe('the text', () => {
   test('says so when there is no window', () => {
     expect(buildAvailabilityText(buildAvailability({ windows: [] }))).toContain(
       'No shared free time in this range',
+    );
+  });
+
+  test('denies free time only for the days that are entered', () => {
+    const availability = buildAvailability({ windows: [], lastKnownDate: '2026-03-14' });
+
+    expect(buildAvailabilityText(availability)).toContain(
+      'No shared free time on the days entered',
     );
   });
 

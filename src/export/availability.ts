@@ -22,7 +22,7 @@ interface AvailabilitySource {
   range: DateRange;
   timeZone: string;
   hour24: boolean;
-  /** From `findKnownLimit`. */
+  /** The last date in `timeZone` that is known to its end for every profile. */
   lastKnownDate?: LocalDate | null;
 }
 
@@ -47,7 +47,10 @@ export function createAvailability(source: AvailabilitySource): Availability {
   };
 }
 
-export const NO_WINDOWS_MESSAGE = 'No shared free time in this range';
+/** Claims nothing about the dates of the range that are not entered. */
+export function describeNoWindows(hasUnknownDates: boolean): string {
+  return `No shared free time ${hasUnknownDates ? 'on the days entered' : 'in this range'}`;
+}
 
 export function formatZoneNotice({ timeZone }: Availability): string {
   return `Times are in ${formatTimeZoneLabel(timeZone)}`;

@@ -13,9 +13,9 @@ import { convertWallTimeToUtc } from '../domain/timeZones';
 import type { LocalTime } from '../domain/types';
 import { splitWindowsByDay, type WindowDay, type WindowPart } from '../domain/windowDays';
 import {
+  describeNoWindows,
   formatUnknownNotice,
   formatZoneNotice,
-  NO_WINDOWS_MESSAGE,
   type Availability,
 } from './availability';
 import type { PageGeometry } from './pageLayout';
@@ -83,24 +83,28 @@ function renderPart(part: WindowPart, { timeZone, hour24 }: Availability): Marku
   return markup`<p>Continues ${extent}</p>`;
 }
 
+/** A profile in another zone can be known for only the first hours of a device date. */
+function formatDayStatus(hasWindow: boolean, isFullyKnown: boolean): string | null {
+  if (isFullyKnown) return hasWindow ? null : 'None';
+  return hasWindow ? 'Later hours not known' : 'Not known';
+}
+
 function renderDay(day: WindowDay, availability: Availability): Markup {
   const { date, interval, parts } = day;
   const { lastKnownDate, timeZone } = availability;
-  const isUnknown = parts.length === 0 && lastKnownDate !== null && date > lastKnownDate;
+  const isFullyKnown = lastKnownDate === null || date <= lastKnownDate;
+  const hasWindow = parts.length > 0;
+  const status = formatDayStatus(hasWindow, isFullyKnown);
   const hasClockChange = getDurationMin(interval) !== MINUTES_PER_DAY;
-  const windowLines =
-    parts.length > 0
-      ? parts.map((part) => renderPart(part, availability))
-      : markup`<p class="secondary">${isUnknown ? 'Not known' : 'None'}</p>`;
   return markup`<div class="unbroken"><div class="row">
 <div class="date"><span class="weekday secondary">${formatShortWeekday(date)}</span> <b>${formatDayAndMonth(date)}</b>${hasClockChange && markup` <small class="secondary">Clocks change</small>`}</div>
-${isUnknown ? markup`<div class="bar unknown"></div>` : renderBar(day, timeZone)}
-<div class="windows">${windowLines}</div>
+${hasWindow || isFullyKnown ? renderBar(day, timeZone) : markup`<div class="bar unknown"></div>`}
+<div class="windows">${parts.map((part) => renderPart(part, availability))}${status !== null && markup`<p class="secondary">${status}</p>`}</div>
 </div></div>`;
 }
 
-function formatSummary({ windows }: Availability): string {
-  if (windows.length === 0) return NO_WINDOWS_MESSAGE;
+function formatSummary({ windows, lastKnownDate }: Availability): string {
+  if (windows.length === 0) return describeNoWindows(lastKnownDate !== null);
   const totalDuration = formatDuration(sumDurationsMin(windows));
   return `${formatCount(windows.length, 'window')} · ${totalDuration} in total`;
 }

@@ -4,9 +4,9 @@ import { formatList } from '../domain/textFormat';
 import { formatDuration, formatInterval } from '../domain/timeFormat';
 import { getLocalDate } from '../domain/timeZones';
 import {
+  describeNoWindows,
   formatUnknownNotice,
   formatZoneNotice,
-  NO_WINDOWS_MESSAGE,
   type Availability,
 } from './availability';
 
@@ -34,7 +34,9 @@ export function buildAvailabilityText(availability: Availability): string {
     formatAvailabilityTitle(availability),
     formatDateRange(availability.range),
     '',
-    ...(windowLines.length > 0 ? windowLines : [NO_WINDOWS_MESSAGE]),
+    ...(windowLines.length > 0
+      ? windowLines
+      : [describeNoWindows(availability.lastKnownDate !== null)]),
     '',
     formatUnknownNotice(availability),
     formatZoneNotice(availability),

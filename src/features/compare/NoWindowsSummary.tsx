@@ -2,39 +2,18 @@ import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { formatUnambiguousDate } from '../../domain/dateFormat';
-import { findKnownLimit, type KnownLimit } from '../../domain/freeWindows';
 import { findNextFreeWindow } from '../../domain/nextFreeWindow';
 import { formatDuration, formatInterval } from '../../domain/timeFormat';
 import { formatTimeZoneLabel } from '../../domain/timeZoneNames';
 import { getIntervalDates, getLocalDate, getRangeInterval } from '../../domain/timeZones';
-import type { DateRange, LocalDate } from '../../domain/types';
-import { NO_WINDOWS_MESSAGE } from '../../export/availability';
+import type { DateRange } from '../../domain/types';
 import { useNowUtc, useSettings, useToday } from '../../store/plannerContext';
 import { Card } from '../../ui/Card';
 import { Text } from '../../ui/Text';
 import type { Comparison } from './buildComparison';
 import { moveRangeToDates } from './compareRange';
 import { HeadlineCard } from './HeadlineCard';
-
-export function describeKnownLimit({ profile, lastKnownDate }: KnownLimit, today: LocalDate) {
-  const date = formatUnambiguousDate(lastKnownDate, today);
-  return `Shifts for ${profile.name} are entered up to ${date}, so Compare stops there. Add later days in Calendar to see further.`;
-}
-
-function getTitle({ windows, days, knownLimit }: Comparison): string {
-  if (windows.length > 0) return 'The shared time in this range has ended';
-  if (days.length === 0) return 'These dates are not known yet';
-  return knownLimit ? 'No shared free time on the days entered' : NO_WINDOWS_MESSAGE;
-}
-
-function describeFailedSearch({ schedules, knownLimit }: Comparison, today: LocalDate): string {
-  const searchLimit = findKnownLimit(schedules);
-  if (searchLimit === null) {
-    return 'There is none in the year ahead either. Try a shorter length, other hours or fewer people.';
-  }
-  const description = describeKnownLimit(searchLimit, today);
-  return knownLimit ? description : `None was found later either. ${description}`;
-}
+import { describeEmptyRange, describeFailedSearch } from './resultDescriptions';
 
 interface NoWindowsSummaryProps {
   comparison: Comparison;
@@ -58,7 +37,7 @@ export function NoWindowsSummary({ comparison, onRangeChange }: NoWindowsSummary
     <>
       <Card style={styles.card}>
         <Text role="heading" variant="large" weight="semibold">
-          {getTitle(comparison)}
+          {describeEmptyRange(comparison)}
         </Text>
         <Text variant="caption" color="secondaryText">
           {nextWindow

@@ -1,6 +1,12 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { buildNote, buildPlannerData, buildSchedule } from '../../testing/builders';
+import {
+  buildNote,
+  buildOneDayException,
+  buildPlannerData,
+  buildSchedule,
+  DAY_SHIFT,
+} from '../../testing/builders';
 import { buildMarkedSchedule, findPrivateMarkers } from '../../testing/buildMarkedSchedule';
 import { extractHtmlText } from '../../testing/extractHtmlText';
 import { parseIcsEvents } from '../../testing/parseIcsEvents';
@@ -71,6 +77,14 @@ test('says what the file will hold', async () => {
   expect(
     screen.getByText('13 shifts and 5 commitments. No notes or private commitments.'),
   ).toBeOnTheScreen();
+});
+
+test('counts the days of the month that are not entered', async () => {
+  const rotations = [buildOneDayException('2026-03-20', DAY_SHIFT)];
+
+  await openFromSettings({ data: buildPlannerData([buildSchedule({ rotations })]) });
+
+  expect(screen.getByText(/11 days not entered for A\./)).toBeOnTheScreen();
 });
 
 test('counts the private items once they are included', async () => {

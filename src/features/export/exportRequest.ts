@@ -2,6 +2,7 @@ import { match } from 'ts-pattern';
 
 import { formatMonth } from '../../domain/dateFormat';
 import { formatCount, formatList } from '../../domain/textFormat';
+import { calculateTotals } from '../../domain/totals';
 import type { Schedule, Settings, YearMonth } from '../../domain/types';
 import { createMonthFileName } from '../../export/fileNames';
 import { countMonthItems, type MonthContent } from '../../export/monthContent';
@@ -23,7 +24,7 @@ export interface ExportRequest {
   reminderLeadMin: number | null;
 }
 
-export interface ExportEnvironment {
+interface ExportEnvironment {
   files: FileService;
   settings: Settings;
   regionCode: string | null;
@@ -35,7 +36,14 @@ export function getExportFileName(schedules: readonly Schedule[], request: Expor
   return createMonthFileName(request.month, namedSchedule?.profile.name ?? null, request.kind);
 }
 
-/** "13 shifts and 5 commitments." and, on a second line, whether private data is included. */
+/** An ICS file cannot tell a date that is not entered from a day off, so the screen does. */
+function describeUnknownDays({ profile, days }: MonthContent): string[] {
+  const { unknownDayCount } = calculateTotals(days);
+  if (unknownDayCount === 0) return [];
+  return [`${formatCount(unknownDayCount, 'day')} not entered for ${profile.name}.`];
+}
+
+/** "13 shifts and 5 commitments.", then a line each for unknown days and for private data. */
 export function describeExportContents(
   contents: readonly MonthContent[],
   { includePrivateData }: ExportRequest,
@@ -50,7 +58,7 @@ export function describeExportContents(
   const privacy = includePrivateData
     ? 'Notes and private commitments are included.'
     : 'No notes or private commitments.';
-  return `${counts}${owners}.\n${privacy}`;
+  return [`${counts}${owners}.`, ...contents.flatMap(describeUnknownDays), privacy].join('\n');
 }
 
 /** Returns the reason why `request` gives no file, or null. An empty month still prints. */
