@@ -3,7 +3,7 @@ import { getMonthRange, isDateInRange } from '../domain/dates';
 import { hasRepeatingShifts, listRotationDays, type RotationDay } from '../domain/rotations';
 import { listScheduleDays, type ScheduleDay } from '../domain/scheduleDays';
 import type { Shift } from '../domain/shifts';
-import type { DayNote, Profile, Schedule, YearMonth } from '../domain/types';
+import type { DateRange, DayNote, Profile, Schedule, YearMonth } from '../domain/types';
 import { removePrivateData } from './privacy';
 
 export interface MonthSelection {
@@ -15,6 +15,7 @@ export interface MonthSelection {
 /** What a monthly export may show of one profile. All dates are in the profile's zone. */
 export interface MonthContent {
   profile: Profile;
+  range: DateRange;
   days: ScheduleDay[];
   /** The active rotation of each date, which carries the exception notes. */
   rotationDays: RotationDay[];
@@ -39,6 +40,7 @@ export function collectMonthContents(
     const days = listScheduleDays(schedule, range);
     return {
       profile,
+      range,
       days,
       rotationDays: listRotationDays(rotations, range),
       shifts: days.flatMap(({ shifts }) => shifts),

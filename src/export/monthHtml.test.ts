@@ -146,8 +146,25 @@ describe('the list after the grid', () => {
     });
 
     expect(getDetails(buildText({ rotations: [leave] }))).toBe(
-      'Sun 1 Mar Exception 27 Feb – 3 Mar 2026 Skiing',
+      'Sun 1 Mar Leave 27 Feb – 3 Mar 2026 Skiing',
     );
+  });
+
+  test.each([
+    ['a day note', { notes: [buildNote()] }, ' 12 Note '],
+    ['the note of a commitment', { commitments: [buildCommitment({ note: 'Keys' })] }, ' 12 Note '],
+    [
+      'the note of an exception',
+      { rotations: [buildRotation([DAY_OFF], { effectiveFrom: '2026-03-12', note: 'Keys' })] },
+      ' 12 Note ',
+    ],
+    [
+      'the note of a commitment that began in February',
+      { commitments: [buildCommitment({ start: '2026-02-20T10:00', note: 'Keys' })] },
+      ' 1 Note ',
+    ],
+  ])('is pointed to from the cell of %s', (_, parts, expected) => {
+    expect(buildText(parts)).toContain(expected);
   });
 
   test('omits the note of an exception in another month', () => {

@@ -1,20 +1,10 @@
-import { compareStrings, groupByKey } from '../../domain/collections';
-import type { CommitmentOccurrence } from '../../domain/commitments';
-import { formatDateRange, formatMonth, formatShortDate } from '../../domain/dateFormat';
-import { formatInterval } from '../../domain/timeFormat';
-import type { LocalDate, Profile, Rotation } from '../../domain/types';
+import { compareStrings } from '../../domain/collections';
+import { formatMonth, formatShortDate } from '../../domain/dateFormat';
 import type { MonthContent } from '../monthContent';
 import { markup, type Markup } from '../pdf/markup';
 import { normalizeText } from '../plainText';
+import { listDetailEntries, type DetailEntry } from './detailEntries';
 import { renderDot, RULE, type GridOptions, type RenderedGrid } from './monthParts';
-
-interface DetailEntry {
-  profile: Profile;
-  date: LocalDate;
-  heading: string;
-  times: string | null;
-  note: string | null;
-}
 
 /** An entry is not a flex container, because WebKit cannot break one across pages. */
 export const DETAILS_STYLES = `
@@ -25,52 +15,6 @@ h2 + .legend { padding-bottom: 6pt; }
 .entry > b { float: left; margin-left: -76pt; }
 .owner { margin-right: 8pt; }
 .note { white-space: pre-line; }`;
-
-/** "18–21 Mar 2026" or "from 4 May 2026". Null for the base rotation. */
-function formatEffectivePeriod({ effectiveFrom: from, effectiveUntil: to }: Rotation) {
-  if (from === null) return null;
-  return to === null
-    ? `from ${formatDateRange({ from, to: from })}`
-    : formatDateRange({ from, to });
-}
-
-/** Lists the note of each rotation that is active in the month, on its first active date. */
-function listRotationEntries({ profile, rotationDays }: MonthContent): DetailEntry[] {
-  const daysByRotation = groupByKey(rotationDays, ({ rotation }) => rotation);
-  return [...daysByRotation].flatMap(([rotation, [firstDay]]) => {
-    if (!rotation?.note || !firstDay) return [];
-    const heading = rotation.isBase ? 'Rotation' : 'Exception';
-    const times = formatEffectivePeriod(rotation);
-    return { profile, date: firstDay.date, heading, times, note: rotation.note };
-  });
-}
-
-/** Lists the occurrences that overflowed, and each commitment's note once. */
-function listCommitmentEntries(
-  { profile, occurrences }: MonthContent,
-  overflowOccurrences: ReadonlySet<CommitmentOccurrence>,
-  hour24: boolean,
-): DetailEntry[] {
-  const seenIds = new Set<string>();
-  return occurrences.flatMap((occurrence) => {
-    const { date, commitment } = occurrence;
-    const note = seenIds.has(commitment.id) ? null : commitment.note;
-    seenIds.add(commitment.id);
-    if (!note && !overflowOccurrences.has(occurrence)) return [];
-    const times = formatInterval(occurrence, profile.timeZone, hour24, 'date');
-    return { profile, date, heading: commitment.title, times, note };
-  });
-}
-
-function listNoteEntries({ profile, notes }: MonthContent): DetailEntry[] {
-  return notes.map(({ date, text }) => ({
-    profile,
-    date,
-    heading: 'Note',
-    times: null,
-    note: text,
-  }));
-}
 
 /** A long run of line breaks would otherwise print as a blank page. */
 function collapseBlankLines(text: string): string {
@@ -93,11 +37,7 @@ export function renderMonthDetails(
   { month, hour24 }: GridOptions,
 ): Markup | null {
   const entries = contents
-    .flatMap((content) => [
-      ...listRotationEntries(content),
-      ...listCommitmentEntries(content, grid.overflowOccurrences, hour24),
-      ...listNoteEntries(content),
-    ])
+    .flatMap((content) => listDetailEntries(content, hour24, grid.overflowOccurrences))
     .sort((first, second) => compareStrings(first.date, second.date))
     .map((entry) => renderEntry(entry, contents.length > 1));
   const [firstBlock, ...otherBlocks] = grid.overflowLegend

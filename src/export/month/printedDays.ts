@@ -1,10 +1,12 @@
 import type { CommitmentOccurrence } from '../../domain/commitments';
+import { getLaterDate } from '../../domain/dates';
 import { hasOverlap } from '../../domain/intervals';
 import { formatCompactTime } from '../../domain/timeFormat';
 import { getDayInterval, getLocalTime } from '../../domain/timeZones';
 import type { Interval, LocalDate, LocalTime, SegmentDefinition } from '../../domain/types';
 import type { MonthContent } from '../monthContent';
 import { convertToSingleLine } from '../plainText';
+import { listDetailEntries } from './detailEntries';
 
 export interface PrintedCommitment {
   occurrence: CommitmentOccurrence;
@@ -18,6 +20,7 @@ export interface PrintedDay {
   date: LocalDate;
   segments: SegmentDefinition[];
   commitments: PrintedCommitment[];
+  /** The list after the grid has a day, commitment or exception note for this date. */
   hasNote: boolean;
   /** A temporary exception replaces the rotation on this date. */
   isChanged: boolean;
@@ -46,7 +49,11 @@ function formatTimesWithinDay(
 
 /** Returns one entry per date of the month. A commitment appears on every date that it overlaps. */
 export function listPrintedDays(content: MonthContent, hour24: boolean): PrintedDay[] {
-  const { profile, days, occurrences, notes, hasRepeatingShifts } = content;
+  const { profile, days, occurrences, hasRepeatingShifts } = content;
+  // A commitment that runs in from the previous month has its entry on an earlier date.
+  const noteDates = new Set(
+    listDetailEntries(content, hour24).map(({ date }) => getLaterDate(date, content.range.from)),
+  );
   return days.map(({ date, status, shifts, hasTemporaryException }) => {
     const day = getDayInterval(date, profile.timeZone);
     return {
@@ -59,7 +66,7 @@ export function listPrintedDays(content: MonthContent, hour24: boolean): Printed
           title: convertToSingleLine(occurrence.commitment.title),
           times: formatTimesWithinDay(occurrence, day, profile.timeZone, hour24),
         })),
-      hasNote: notes.some((note) => note.date === date),
+      hasNote: noteDates.has(date),
       isChanged: hasRepeatingShifts && hasTemporaryException,
       isUnknown: status === 'unknown',
     };
