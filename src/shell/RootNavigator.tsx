@@ -25,8 +25,8 @@ import { RotationEditorScreen } from '../features/rotation/RotationEditorScreen'
 import type { StackParams } from '../navigation/routes';
 import { readClockState } from '../store/createClockStore';
 import { useServices } from '../store/plannerContext';
-import { SheetHost } from '../ui/SheetHost';
 import { useTheme } from '../ui/theme';
+import { RouteLayout } from './RouteLayout';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<StackParams>();
@@ -60,7 +60,7 @@ export function RootNavigator() {
     >
       <Stack.Navigator
         screenOptions={{ headerShown: false }}
-        screenLayout={({ children }) => <SheetHost>{children}</SheetHost>}
+        screenLayout={({ children }) => <RouteLayout>{children}</RouteLayout>}
       >
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Group screenOptions={{ presentation: 'fullScreenModal' }}>

@@ -1,15 +1,14 @@
-import { useEffect, useEffectEvent } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { createContext, useContext, useEffect, useEffectEvent } from 'react';
+
+/** Adds a handler for Android's back button and returns the function that removes it. */
+export type AddBackHandler = (onPress: () => void) => () => void;
+
+/** Each route and each `FullScreenModal` provides its own, so only the topmost one is called. */
+export const AddBackHandlerContext = createContext<AddBackHandler>(() => () => undefined);
 
 /** Handles Android's back button while the caller is mounted. The latest caller takes precedence. */
 export function useBackButton(onPress: () => void): void {
+  const addBackHandler = useContext(AddBackHandlerContext);
   const handlePress = useEffectEvent(onPress);
-  useEffect(() => {
-    if (Platform.OS !== 'android') return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      handlePress();
-      return true;
-    });
-    return () => subscription.remove();
-  }, []);
+  useEffect(() => addBackHandler(() => handlePress()), [addBackHandler]);
 }
