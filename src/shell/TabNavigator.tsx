@@ -18,7 +18,9 @@ export function TabNavigator() {
     <>
       <Tab.Navigator
         tabBar={(props) => <TabBar {...props} />}
-        screenOptions={{ headerShown: false, freezeOnBlur: true }}
+        // No freezeOnBlur: a quick tab change can leave the wrong tab showing
+        // (https://github.com/software-mansion/react-native-screens/issues/4518).
+        screenOptions={{ headerShown: false }}
       >
         <Tab.Screen name="Calendar" component={CalendarScreen} />
         <Tab.Screen name="Agenda" component={AgendaScreen} />
