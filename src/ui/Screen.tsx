@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SCREEN_MARGIN } from '../theme/metrics';
@@ -13,6 +13,8 @@ interface ScreenProps {
   footer?: ReactNode;
   /** False hands the content area, without margins, to a list that scrolls by itself. */
   isScrollable?: boolean;
+  /** Ends the content area above the keyboard, for a list under a search field. */
+  isAvoidingKeyboard?: boolean;
   /** True when the tab bar already covers the bottom inset. */
   isInTabs?: boolean;
   children: ReactNode;
@@ -21,10 +23,19 @@ interface ScreenProps {
 /** Room between the focused field and the keyboard, for the field's error. */
 const KEYBOARD_OFFSET = 64;
 
-export function Screen({ header, footer, isScrollable = true, isInTabs, children }: ScreenProps) {
+export function Screen(props: ScreenProps) {
+  const { header, footer, isScrollable = true, isAvoidingKeyboard, isInTabs, children } = props;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const bottomInset = isInTabs ? 0 : insets.bottom;
+
+  const fixedContent = isAvoidingKeyboard ? (
+    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      {children}
+    </KeyboardAvoidingView>
+  ) : (
+    <View style={styles.fill}>{children}</View>
+  );
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
@@ -41,7 +52,7 @@ export function Screen({ header, footer, isScrollable = true, isInTabs, children
           {children}
         </KeyboardAwareScrollView>
       ) : (
-        <View style={styles.fill}>{children}</View>
+        fixedContent
       )}
       {footer ? (
         <View style={[styles.footer, { paddingBottom: Math.max(10, bottomInset) }]}>{footer}</View>

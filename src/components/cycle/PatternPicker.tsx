@@ -80,6 +80,7 @@ export function PatternPicker({ referenceDate, onSelect, onSkip, onClose }: Patt
     <Screen
       header={<ModalHeader title="Choose a pattern" onClose={onClose} />}
       isScrollable={false}
+      isAvoidingKeyboard
     >
       <View style={styles.search}>
         <SearchField label="Search patterns" value={query} onChangeText={setQuery} />

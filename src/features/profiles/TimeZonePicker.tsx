@@ -93,7 +93,11 @@ export function TimeZonePicker({ selectedTimeZone, onSelect, onClose }: TimeZone
 
   return (
     <FullScreenModal label="Time zone" onClose={onClose}>
-      <Screen isScrollable={false} header={<ModalHeader title="Time zone" onClose={onClose} />}>
+      <Screen
+        isScrollable={false}
+        isAvoidingKeyboard
+        header={<ModalHeader title="Time zone" onClose={onClose} />}
+      >
         <View style={styles.search}>
           <SearchField label="Search city or country" value={query} onChangeText={changeQuery} />
         </View>
