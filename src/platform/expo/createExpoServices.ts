@@ -1,4 +1,3 @@
-import { toast } from 'burnt';
 import { randomUUID } from 'expo-crypto';
 import * as Haptics from 'expo-haptics';
 import * as SplashScreen from 'expo-splash-screen';
@@ -12,15 +11,7 @@ import { IosDatePicker, IosTimePicker } from './IosPickers';
 import { openExpoDatabase } from './openExpoDatabase';
 import { readDeviceInfo } from './readDeviceInfo';
 import { showNativeDialog } from './showNativeDialog';
-
-/**
- * On Android, burnt multiplies the duration by 1000 and passes it to a toast API that knows only 0
- * (short) and 1 (long), and shows any other value as short.
- */
-const TOAST_DURATION_SECONDS = {
-  ios: { success: 2, error: 4 },
-  android: { success: 0, error: 1 / 1000 },
-};
+import { showNativeToast } from './showNativeToast';
 
 /** The services of a phone. The entry point supplies the platform's `publishWidgetSnapshot`. */
 export function createExpoServices(
@@ -32,14 +23,7 @@ export function createExpoServices(
     getDeviceInfo: readDeviceInfo,
     generateId: randomUUID,
     files: expoFileService,
-    showToast({ title, kind }) {
-      toast({
-        title,
-        preset: kind === 'success' ? 'done' : 'error',
-        haptic: kind,
-        duration: TOAST_DURATION_SECONDS[Platform.OS === 'ios' ? 'ios' : 'android'][kind],
-      });
-    },
+    showToast: showNativeToast,
     showDialog: showNativeDialog,
     triggerHaptic(kind) {
       const feedback = kind === 'selection' ? Haptics.selectionAsync() : Haptics.impactAsync();
