@@ -14,6 +14,7 @@ import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { createStylesHook } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
+import { useAnnouncement } from '../ui/useAnnouncement';
 
 interface MonthPickerSheetProps {
   value: YearMonth;
@@ -32,6 +33,7 @@ export function MonthPickerSheet({
   const styles = useStyles();
   const currentMonth = getYearMonth(useToday());
   const [year, setYear] = useState(getYear(value));
+  useAnnouncement(String(year));
   const months = Array.from({ length: 12 }, (_, monthIndex) => createYearMonth(year, monthIndex));
 
   return (

@@ -6,6 +6,7 @@ import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { createStylesHook } from './theme';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
 
 interface StepperProps {
   valueText: string;
@@ -23,6 +24,7 @@ export function Stepper(props: StepperProps) {
   const { valueText, decrementLabel, incrementLabel, onDecrement, onIncrement } = props;
   const { valueButton } = props;
   const styles = useStyles();
+  useAnnouncement(valueText);
   const value = (
     <Text
       aria-live="polite"

@@ -10,6 +10,7 @@ import { MIN_TOUCH_SIZE } from '../../theme/metrics';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
+import { useAnnouncement } from '../../ui/useAnnouncement';
 
 interface MonthTitleProps {
   month: YearMonth;
@@ -23,6 +24,7 @@ const MIN_WIDTH_FOR_TITLE_SIZE = 375;
 export function MonthTitle({ month, onChange }: MonthTitleProps) {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { width } = useWindowDimensions();
+  useAnnouncement(formatMonth(month));
   const textProps = {
     variant: width < MIN_WIDTH_FOR_TITLE_SIZE ? 'heading' : 'title',
     maxFontSizeMultiplier: 1,

@@ -14,6 +14,7 @@ import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
 import { TabHeader } from '../../ui/TabHeader';
 import { Text } from '../../ui/Text';
+import { useAnnouncement } from '../../ui/useAnnouncement';
 import { useLargeText } from '../../ui/useLargeText';
 import { buildYearGrid } from './buildYearGrid';
 import { GRID_MARGIN } from './gridLayout';
@@ -67,6 +68,7 @@ function YearContent({ schedule, year, onOpenMonth }: YearContentProps) {
 export function YearScreen({ navigation, route }: StackScreenProps<'Year'>) {
   const schedule = useSchedule(route.params.profileId);
   const [year, setYear] = useState(route.params.year);
+  useAnnouncement(String(year));
 
   const title = (
     <View style={styles.title}>

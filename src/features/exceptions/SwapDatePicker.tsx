@@ -16,6 +16,7 @@ import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
 import { createStylesHook } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import { useAnnouncement } from '../../ui/useAnnouncement';
 
 interface SwapDatePickerProps {
   rotations: readonly Rotation[];
@@ -34,6 +35,7 @@ export function SwapDatePicker({
   const styles = useStyles();
   const { weekStart, hour24 } = useSettings();
   const [month, setMonth] = useState(getYearMonth(firstDate));
+  useAnnouncement(formatMonth(month));
   const days = useMemo(
     () => listRotationDays(rotations, getMonthGridRange(month, weekStart)),
     [rotations, month, weekStart],

@@ -13,6 +13,7 @@ import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
 import { createStylesHook } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import { useAnnouncement } from '../../ui/useAnnouncement';
 
 interface MonthFieldProps {
   value: YearMonth;
@@ -21,6 +22,7 @@ interface MonthFieldProps {
 
 export function MonthField({ value, onChange }: MonthFieldProps) {
   const styles = useStyles();
+  useAnnouncement(formatMonth(value));
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   return (
     <View style={styles.field}>
