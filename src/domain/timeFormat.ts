@@ -70,6 +70,20 @@ export function formatInterval(
   return `${formatTime(startTime, hour24)} – ${endDay} ${formatTime(endTime, hour24)}`;
 }
 
+/** "all day", "until 07:00", "from 19:00" or "10:00–11:00", for an `interval` that overlaps `day`. */
+export function formatIntervalWithinDay(
+  { startUtc, endUtc }: Interval,
+  day: Interval,
+  timeZone: string,
+  formatLocalTime: (time: LocalTime) => string,
+): string {
+  if (startUtc <= day.startUtc && endUtc >= day.endUtc) return 'all day';
+  const startTime = formatLocalTime(getLocalTime(startUtc, timeZone));
+  const endTime = formatLocalTime(getLocalTime(endUtc, timeZone));
+  if (startUtc < day.startUtc) return `until ${endTime}`;
+  return endUtc > day.endUtc ? `from ${startTime}` : `${startTime}–${endTime}`;
+}
+
 /** "45 min", "12 h" or "8 h 30 min". */
 export function formatDuration(durationMin: number): string {
   const hours = Math.floor(durationMin / 60);

@@ -3,12 +3,13 @@ import type { CommitmentOccurrence } from '../../domain/commitments';
 import { formatMonthName } from '../../domain/dateFormat';
 import { getMonthGridRange, getYear, listDates } from '../../domain/dates';
 import { getSegmentLabel, type SegmentTimes } from '../../domain/segments';
+import { formatCompactTime } from '../../domain/timeFormat';
 import type { LocalDate, SegmentDefinition, Settings, YearMonth } from '../../domain/types';
 import type { Swatch } from '../../theme/colors';
 import { markup, type Markup } from '../pdf/markup';
 import { PRINT_COLORS } from '../pdf/printDocument';
 import { convertToSingleLine } from '../plainText';
-import { formatCompactTimeRange, type PrintedDay } from './printedDays';
+import type { PrintedDay } from './printedDays';
 
 export interface GridOptions extends Settings {
   month: YearMonth;
@@ -60,14 +61,19 @@ export function renderDot(color: string): Markup {
   return markup`<span class="dot" style="background:${color}"></span>`;
 }
 
+/** "07:00–19:00" or "7am–7pm". */
+function formatCompactTimeRange({ start, end }: SegmentTimes, hour24: boolean): string {
+  return `${formatCompactTime(start, hour24)}–${formatCompactTime(end, hour24)}`;
+}
+
 /** The text of `renderSegmentTimes`, for estimating its width. */
 export function formatPrintedTimes(segment: SegmentTimes, hour24: boolean): string {
-  const times = formatCompactTimeRange(segment.start, segment.end, hour24);
+  const times = formatCompactTimeRange(segment, hour24);
   return segment.overnight ? `${times}+1` : times;
 }
 
 export function renderSegmentTimes(segment: SegmentTimes, hour24: boolean): Markup {
-  const times = formatCompactTimeRange(segment.start, segment.end, hour24);
+  const times = formatCompactTimeRange(segment, hour24);
   return markup`<span class="times">${times}${segment.overnight && markup`<sup>+1</sup>`}</span>`;
 }
 

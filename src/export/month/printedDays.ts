@@ -1,9 +1,10 @@
 import type { CommitmentOccurrence } from '../../domain/commitments';
 import { getLaterDate } from '../../domain/dates';
 import { hasOverlap } from '../../domain/intervals';
-import { formatCompactTime } from '../../domain/timeFormat';
-import { getDayInterval, getLocalTime } from '../../domain/timeZones';
-import type { Interval, LocalDate, LocalTime, SegmentDefinition } from '../../domain/types';
+import { capitalizeText } from '../../domain/textFormat';
+import { formatCompactTime, formatIntervalWithinDay } from '../../domain/timeFormat';
+import { getDayInterval } from '../../domain/timeZones';
+import type { LocalDate, SegmentDefinition } from '../../domain/types';
 import type { MonthContent } from '../monthContent';
 import { convertToSingleLine } from '../plainText';
 import { listDetailEntries } from './detailEntries';
@@ -28,25 +29,6 @@ export interface PrintedDay {
   isUnknown: boolean;
 }
 
-/** "07:00–19:00" or "7am–7pm". */
-export function formatCompactTimeRange(start: LocalTime, end: LocalTime, hour24: boolean): string {
-  return `${formatCompactTime(start, hour24)}–${formatCompactTime(end, hour24)}`;
-}
-
-function formatTimesWithinDay(
-  { startUtc, endUtc }: Interval,
-  day: Interval,
-  timeZone: string,
-  hour24: boolean,
-): string {
-  const start = getLocalTime(startUtc, timeZone);
-  const end = getLocalTime(endUtc, timeZone);
-  if (startUtc <= day.startUtc && endUtc >= day.endUtc) return 'All day';
-  if (startUtc < day.startUtc) return `Until ${formatCompactTime(end, hour24)}`;
-  if (endUtc > day.endUtc) return `From ${formatCompactTime(start, hour24)}`;
-  return formatCompactTimeRange(start, end, hour24);
-}
-
 /** Returns one entry per date of the month. A commitment appears on every date that it overlaps. */
 export function listPrintedDays(content: MonthContent, hour24: boolean): PrintedDay[] {
   const { profile, days, occurrences, hasRepeatingShifts } = content;
@@ -64,7 +46,11 @@ export function listPrintedDays(content: MonthContent, hour24: boolean): Printed
         .map((occurrence) => ({
           occurrence,
           title: convertToSingleLine(occurrence.commitment.title),
-          times: formatTimesWithinDay(occurrence, day, profile.timeZone, hour24),
+          times: capitalizeText(
+            formatIntervalWithinDay(occurrence, day, profile.timeZone, (time) =>
+              formatCompactTime(time, hour24),
+            ),
+          ),
         })),
       hasNote: noteDates.has(date),
       isChanged: hasRepeatingShifts && hasTemporaryException,

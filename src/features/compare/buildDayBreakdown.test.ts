@@ -50,6 +50,12 @@ test('describes a commitment that covers the day as "all day"', () => {
   expect(listActivityTexts({ commitments: [trip] })).toEqual(['Trip all day']);
 });
 
+test('gives the end of a shift that stops at midnight', () => {
+  const rotations = [buildRotation([[buildSegment('16:00', '00:00')]])];
+
+  expect(listActivityTexts({ rotations })).toContain('Shift 16:00–00:00');
+});
+
 test.each([
   [DAY_SHIFT, {}, null],
   [[buildSegment('07:00', '23:00')], {}, 'There is no moment when everyone is free.'],

@@ -4,12 +4,17 @@ import { listBusyIntervals, type BusyInterval } from '../../domain/busyIntervals
 import {
   compareByStart,
   getDurationMin,
+  hasOverlap,
   mergeIntervals,
   subtractIntervals,
-  clipIntervals,
 } from '../../domain/intervals';
 import { getSegmentLabel } from '../../domain/segments';
-import { formatDuration, formatInstantTime, formatInterval } from '../../domain/timeFormat';
+import {
+  formatDuration,
+  formatInterval,
+  formatIntervalWithinDay,
+  formatTime,
+} from '../../domain/timeFormat';
 import { buildBusySpans, type TimelineSpan } from '../../domain/timeline';
 import type { Interval, Profile } from '../../domain/types';
 import type { Comparison, ComparisonDay } from './buildComparison';
@@ -55,16 +60,6 @@ function getActivityName(interval: BusyInterval): string {
     .exhaustive();
 }
 
-/** `part` lies within `day`. */
-function formatExtent(part: Interval, day: Interval, timeZone: string, hour24: boolean): string {
-  const isAtStart = part.startUtc === day.startUtc;
-  const isAtEnd = part.endUtc === day.endUtc;
-  if (isAtStart && isAtEnd) return 'all day';
-  if (isAtStart) return `until ${formatInstantTime(part.endUtc, timeZone, hour24)}`;
-  if (isAtEnd) return `from ${formatInstantTime(part.startUtc, timeZone, hour24)}`;
-  return formatInterval(part, timeZone, hour24);
-}
-
 function describeMissingWindow(
   gaps: readonly Interval[],
   { request, timeZone }: Comparison,
@@ -89,16 +84,20 @@ export function buildDayBreakdown(
   const { interval: bounds } = day;
   const busyProfiles = comparison.schedules.map((schedule) => ({
     profile: schedule.profile,
-    intervals: clipIntervals(resolveSleep(listBusyIntervals(schedule, bounds)), bounds),
+    intervals: resolveSleep(listBusyIntervals(schedule, bounds)).filter((interval) =>
+      hasOverlap(interval, bounds),
+    ),
   }));
   const gaps = subtractIntervals(
     { startUtc: bounds.startUtc, endUtc: day.unknownFromUtc ?? bounds.endUtc },
     busyProfiles.flatMap(({ intervals }) => intervals),
   );
-  const describeActivity = (part: BusyInterval): Activity => ({
-    kind: part.kind,
-    text: `${getActivityName(part)} ${formatExtent(part, bounds, comparison.timeZone, hour24)}`,
-  });
+  function describeActivity(interval: BusyInterval): Activity {
+    const times = formatIntervalWithinDay(interval, bounds, comparison.timeZone, (time) =>
+      formatTime(time, hour24),
+    );
+    return { kind: interval.kind, text: `${getActivityName(interval)} ${times}` };
+  }
 
   return {
     profiles: busyProfiles.map(({ profile, intervals }) => ({
