@@ -1,7 +1,7 @@
 import { findFileSizeError, type FileResult } from '../backup/fileFormat';
 import { useServices } from '../store/plannerContext';
-import { waitForNextFrame } from './useShareFile';
 import { useSubmit } from './useSubmit';
+import { waitForNextFrame } from './waitForNextFrame';
 
 interface PickedFileOptions<Data> {
   parse(bytes: Uint8Array): FileResult<Data>;

@@ -1,11 +1,9 @@
 import type { ExportedFile, FileService } from '../platform/services';
 import { useServices } from '../store/plannerContext';
 import { useSubmit } from './useSubmit';
+import { waitForNextFrame } from './waitForNextFrame';
 
-/** Resolves after the next frame is drawn, so that progress shows before blocking work starts. */
-export function waitForNextFrame(): Promise<void> {
-  return new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve, 0)));
-}
+export const SHARE_FAILURE_TITLE = 'Could not open sharing';
 
 /**
  * `shareFile` builds one file at a time and opens the share sheet. A failed write shows "Could not
@@ -21,7 +19,7 @@ export function useShareFile() {
       const file = await writeFile(files);
       await files
         .shareFile(file)
-        .catch(() => showToast({ kind: 'error', title: 'Could not open sharing' }));
+        .catch(() => showToast({ kind: 'error', title: SHARE_FAILURE_TITLE }));
     };
     return submit(writeAndShare, { failureTitle: 'Could not create file' });
   }

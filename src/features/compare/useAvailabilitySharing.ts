@@ -1,4 +1,4 @@
-import { useShareFile } from '../../components/useShareFile';
+import { SHARE_FAILURE_TITLE, useShareFile } from '../../components/useShareFile';
 import { useSubmit } from '../../components/useSubmit';
 import type { FreeWindow } from '../../domain/freeWindows';
 import { getLocalDate } from '../../domain/timeZones';
@@ -30,7 +30,7 @@ export function useAvailabilitySharing() {
   }
 
   function shareText(text: string) {
-    return submit(() => files.shareText(text), { failureTitle: 'Could not open sharing' });
+    return submit(() => files.shareText(text), { failureTitle: SHARE_FAILURE_TITLE });
   }
 
   return {

@@ -1,12 +1,13 @@
-import { isException } from '../../domain/rotations';
+import { countRecords } from '../../domain/recordCounts';
 import { formatCount } from '../../domain/textFormat';
 import type { Schedule } from '../../domain/types';
 
-/** Returns texts such as "4 shifts", "1 exception" and "0 commitments". A segment is one shift. */
-export function listScheduleCounts({ rotations, commitments }: Schedule): string[] {
+/** Returns texts such as "4 shifts", "1 exception" and "0 commitments". */
+export function listScheduleCounts(schedule: Schedule): string[] {
+  const { shiftCount, exceptionCount, commitmentCount } = countRecords([schedule]);
   return [
-    formatCount(rotations.flatMap(({ segments }) => segments).length, 'shift'),
-    formatCount(rotations.filter(isException).length, 'exception'),
-    formatCount(commitments.length, 'commitment'),
+    formatCount(shiftCount, 'shift'),
+    formatCount(exceptionCount, 'exception'),
+    formatCount(commitmentCount, 'commitment'),
   ];
 }

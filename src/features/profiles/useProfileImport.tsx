@@ -8,8 +8,8 @@ import {
   type ProfileUpdate,
 } from '../../backup/profileUpdate';
 import { usePickedFile } from '../../components/usePickedFile';
-import { waitForNextFrame } from '../../components/useShareFile';
 import { useSubmit } from '../../components/useSubmit';
+import { waitForNextFrame } from '../../components/waitForNextFrame';
 import type { Schedule } from '../../domain/types';
 import { usePlanner } from '../../store/plannerContext';
 import { AddProfileSheet } from './AddProfileSheet';
