@@ -14,7 +14,7 @@ const ALLOWED_IMPORTS = {
   theme: ['domain'],
   backup: ['domain'],
   export: ['domain', 'theme'],
-  platform: ['domain', 'theme', 'widget'],
+  platform: ['domain', 'theme', 'export', 'widget'],
   storage: ['domain', 'platform'],
   store: [...PURE_LAYERS, 'platform', 'storage'],
   widget: ['domain', 'theme', 'platform', 'store'],

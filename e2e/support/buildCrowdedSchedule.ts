@@ -9,13 +9,13 @@ import {
   buildSegment,
 } from '../../src/testing/builders';
 
-export const LONGEST_NAME = 'Wilhelmina Montgomery-Whitworth Mwangi 2';
-export const LONGEST_LABEL = 'Women’s Medical Ward, W2';
+const LONGEST_NAME = 'Wilhelmina Montgomery-Whitworth Mwangi 2';
+const LONGEST_LABEL = 'Women’s Medical Ward, W2';
 export const LONGEST_TITLE =
   'Meeting with the whole management team about moving the summer rota forward, END';
 
 /** Returns a note of 500 characters that ends with `marker`. */
-export function createLongestNote(marker: string): string {
+function createLongestNote(marker: string): string {
   return `${'Remember the handover. '.repeat(22).slice(0, 499 - marker.length)} ${marker}`;
 }
 

@@ -5,7 +5,7 @@ export const BACKUP_VERSION = 1;
 export const PROFILE_FILE_FORMAT = 'shift-planner-profile';
 export const PROFILE_FILE_VERSION = 1;
 
-export const MAX_FILE_MEGABYTES = 50;
+const MAX_FILE_MEGABYTES = 50;
 export const MAX_FILE_BYTE_COUNT = MAX_FILE_MEGABYTES * 1024 * 1024;
 
 export type FileErrorCode =

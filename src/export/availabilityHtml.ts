@@ -18,7 +18,7 @@ import {
   formatZoneNotice,
   type Availability,
 } from './availability';
-import type { PageGeometry } from './pageLayout';
+import type { PageLayout } from './pageLayout';
 import { markup, type Markup } from './pdf/markup';
 import { PRINT_COLORS, renderPrintDocument } from './pdf/printDocument';
 
@@ -110,10 +110,7 @@ function formatSummary({ windows, lastKnownDate }: Availability): string {
 }
 
 /** Returns the availability PDF as HTML for a portrait `pageLayout`. */
-export function buildAvailabilityHtml(
-  availability: Availability,
-  pageLayout: PageGeometry,
-): string {
+export function buildAvailabilityHtml(availability: Availability, pageLayout: PageLayout): string {
   const { names, windows, range, timeZone, hour24 } = availability;
   const unknownNotice = formatUnknownNotice(availability);
   const body = markup`<header>

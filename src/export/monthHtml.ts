@@ -5,13 +5,13 @@ import { DETAILS_STYLES, renderMonthDetails } from './month/monthDetails';
 import { SHARED_STYLES } from './month/monthParts';
 import { renderRosterGrid } from './month/rosterGrid';
 import { collectMonthContents, type MonthSelection } from './monthContent';
-import { getPrintableSize, type PageGeometry } from './pageLayout';
+import { getPrintableSize, type PageLayout } from './pageLayout';
 import { markup } from './pdf/markup';
 import { renderPrintDocument } from './pdf/printDocument';
 
 export interface MonthHtmlOptions extends MonthSelection, Settings {
   /** Landscape. */
-  pageLayout: PageGeometry;
+  pageLayout: PageLayout;
 }
 
 /** Points left empty under the grid, so that a web view's rounding cannot start a blank page. */

@@ -1,5 +1,5 @@
-/** In points. It has the shape of the `PageLayout` that `FileService.writePdfFile` takes. */
-export interface PageGeometry {
+/** The page size, already swapped for landscape, and the margin of each edge, in points. */
+export interface PageLayout {
   width: number;
   height: number;
   margin: number;
@@ -26,13 +26,13 @@ export function getPaperName(regionCode: string | null): PaperName {
 export function getPageLayout(
   regionCode: string | null,
   orientation: 'portrait' | 'landscape',
-): PageGeometry {
+): PageLayout {
   const { shortEdge, longEdge } = PAPER_SIZES[getPaperName(regionCode)];
   return orientation === 'portrait'
     ? { width: shortEdge, height: longEdge, margin: PAGE_MARGIN }
     : { width: longEdge, height: shortEdge, margin: PAGE_MARGIN };
 }
 
-export function getPrintableSize({ width, height, margin }: PageGeometry) {
+export function getPrintableSize({ width, height, margin }: PageLayout) {
   return { width: width - 2 * margin, height: height - 2 * margin };
 }

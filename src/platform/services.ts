@@ -1,6 +1,7 @@
 import type { ComponentType, ReactNode } from 'react';
 
 import type { IdGenerator, LocalDate, LocalTime, Settings } from '../domain/types';
+import type { PageLayout } from '../export/pageLayout';
 import type { WidgetSnapshot } from '../widget/snapshotTypes';
 
 export type SqlValue = string | number | null;
@@ -27,13 +28,6 @@ export interface ExportedFile {
   /** Includes the extension. */
   name: string;
   kind: FileKind;
-}
-
-/** Page size in points (1/72 inch), already swapped for landscape, and the margin of each edge. */
-export interface PageLayout {
-  width: number;
-  height: number;
-  margin: number;
 }
 
 export interface PickedFile {

@@ -1,4 +1,5 @@
-import type { ExportedFile, FileService, PageLayout, PickedFile } from '../platform/services';
+import type { PageLayout } from '../export/pageLayout';
+import type { ExportedFile, FileService, PickedFile } from '../platform/services';
 import { throwIfFailing, type FailureSet } from './injectedFailures';
 
 export interface RecordedFile extends ExportedFile {

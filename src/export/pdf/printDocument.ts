@@ -1,5 +1,5 @@
 import { COLORS } from '../../theme/colors';
-import { getPrintableSize, type PageGeometry } from '../pageLayout';
+import { getPrintableSize, type PageLayout } from '../pageLayout';
 import { markup, type Markup } from './markup';
 
 export const PRINT_COLORS = {
@@ -14,7 +14,7 @@ export const PRINT_COLORS = {
  * - WebKit lays a page out at 1.25 CSS pixels per point and Chromium at 1.33. Both scale a wider
  *   body down to the page, so a fixed body width gives them the same scale.
  */
-function createBaseStyles(pageLayout: PageGeometry): string {
+function createBaseStyles(pageLayout: PageLayout): string {
   return `
 @supports not (-webkit-touch-callout: none) { @page { margin: ${pageLayout.margin}pt; } }
 * { box-sizing: border-box; margin: 0; padding: 0; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
@@ -39,7 +39,7 @@ interface PrintDocument {
 /** Returns a self-contained HTML document. Its content security policy forbids every request. */
 export function renderPrintDocument(
   { title, styles, body }: PrintDocument,
-  pageLayout: PageGeometry,
+  pageLayout: PageLayout,
 ): string {
   return `<!DOCTYPE html>
 <html lang="en">
