@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import { getMonthRange, listDates } from '../src/domain/dates';
+import { createDateRange, getMonthRange, listDates } from '../src/domain/dates';
 import { findFreeWindows } from '../src/domain/freeWindows';
-import type { Schedule } from '../src/domain/types';
+import type { DateRange, Schedule } from '../src/domain/types';
 import { createAvailability } from '../src/export/availability';
 import { buildAvailabilityHtml } from '../src/export/availabilityHtml';
 import { buildMonthHtml, type MonthHtmlOptions } from '../src/export/monthHtml';
@@ -24,6 +24,19 @@ function buildMonthFile(schedules: Schedule[], overrides: Partial<MonthHtmlOptio
     ...overrides,
   };
   return { content: buildMonthHtml(schedules, options), pageLayout: options.pageLayout };
+}
+
+function buildAvailabilityFile(range: DateRange, minMinutes: number, regionCode: string) {
+  const timeZone = 'Europe/London';
+  const pageLayout = getPageLayout(regionCode, 'portrait');
+  const availability = createAvailability({
+    profiles: household.map(({ profile }) => profile),
+    windows: findFreeWindows(household, { ...range, minMinutes }, timeZone),
+    range,
+    timeZone,
+    hour24: false,
+  });
+  return { content: buildAvailabilityHtml(availability, pageLayout), pageLayout };
 }
 
 /** Returns the text of each element whose content exceeds its box by more than rounding does. */
@@ -62,6 +75,14 @@ for (const [paperName, regionCode] of [
 
     test('a household of three fits one page', async ({ printPdf }) => {
       expect((await printPdf(buildMonthFile(household, { pageLayout }))).pages).toHaveLength(1);
+    });
+
+    test('a household of three with its notes has every week on the first page', async ({
+      printPdf,
+    }) => {
+      const file = buildMonthFile(household, { pageLayout, includePrivateData: true });
+
+      expect((await printPdf(file)).pages[0]).toMatch(/Tue +31 +Mar/);
     });
 
     test('a six-row month with 500-character notes loses no text and has no blank page', async ({
@@ -143,21 +164,15 @@ test('a name and a note with markup are printed as text', async ({ printPdf }) =
 });
 
 test('the availability PDF prints all 31 days', async ({ printPdf }) => {
-  const range = getMonthRange('2026-03');
-  const timeZone = 'Europe/London';
-  const pageLayout = getPageLayout('US', 'portrait');
-  const availability = createAvailability({
-    profiles: household.map(({ profile }) => profile),
-    windows: findFreeWindows(household, { ...range, minMinutes: 15 }, timeZone),
-    range,
-    timeZone,
-    hour24: false,
-  });
-
-  const { text } = await printPdf({
-    content: buildAvailabilityHtml(availability, pageLayout),
-    pageLayout,
-  });
+  const { text } = await printPdf(buildAvailabilityFile(getMonthRange('2026-03'), 15, 'US'));
 
   expect(text.match(/^\s*[A-Z][a-z]{2} +\d+ Mar/gm)).toHaveLength(31);
 });
+
+for (const dayCount of [7, 14, 31]) {
+  test(`${dayCount} days of the household's availability fit one page`, async ({ printPdf }) => {
+    const file = buildAvailabilityFile(createDateRange('2026-03-12', dayCount), 60, 'GB');
+
+    expect((await printPdf(file)).pages).toHaveLength(1);
+  });
+}

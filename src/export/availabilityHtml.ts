@@ -24,6 +24,9 @@ import { PRINT_COLORS, renderPrintDocument } from './pdf/printDocument';
 
 const TICK_TIMES: LocalTime[] = ['06:00', '12:00', '18:00'];
 
+/** Up to this many lines fit one page in the larger type. */
+const MAX_SPACIOUS_LINE_COUNT = 18;
+
 const STYLES = `
 header { padding-bottom: 6pt; }
 .facts { display: flex; justify-content: space-between; align-items: center; }
@@ -31,18 +34,22 @@ header { padding-bottom: 6pt; }
 .summary, .notice { padding: 4pt 10pt; border-radius: 8pt; }
 .summary { color: ${PRINT_COLORS.freeText}; background: ${PRINT_COLORS.freeTint}; font-weight: 600; }
 .notice { margin-top: 6pt; color: ${PRINT_COLORS.noticeText}; background: ${PRINT_COLORS.noticeTint}; }
-.row { display: flex; padding: 2.75pt 0; border-bottom: 0.5pt solid ${PRINT_COLORS.rule}; line-height: 13pt; }
-.date { width: 78pt; }
-.weekday { display: inline-block; width: 27pt; }
+.days { font-size: 9.5pt; }
+.days.spacious { font-size: 11.5pt; }
+.row { display: flex; padding: 1.75pt 0; border-bottom: 0.5pt solid ${PRINT_COLORS.rule}; line-height: 1.25; }
+.spacious .row { padding: 7pt 0; line-height: 1.4; }
+.date { width: 7.8em; }
+.weekday { display: inline-block; width: 2.7em; }
 .date small { display: block; font-size: 8pt; }
-.bar, .axis { position: relative; flex: 1; height: 11pt; margin: 1pt 16pt 1pt 0; }
+.bar, .axis { position: relative; flex: 1; height: 1.1em; margin: 0.1em 16pt 0 0; }
+.spacious .bar { height: 1.2em; }
 .bar { border-radius: 3pt; background: ${PRINT_COLORS.fill}; }
 .bar.unknown { background: none; border: 0.5pt dashed ${PRINT_COLORS.rule}; }
 .bar div { position: absolute; top: 0; bottom: 0; }
 .tick { border-left: 0.75pt solid ${PRINT_COLORS.surface}; }
 .free { min-width: 1pt; border-radius: 3pt; background: ${PRINT_COLORS.freeBar}; }
 .axis span { position: absolute; width: 40pt; margin-left: -20pt; text-align: center; font-size: 8pt; }
-.windows { width: 210pt; }
+.windows { width: 20em; }
 .windows p { display: flex; justify-content: space-between; }
 .duration { padding-left: 6pt; white-space: nowrap; }`;
 
@@ -113,6 +120,8 @@ function formatSummary({ windows, lastKnownDate }: Availability): string {
 export function buildAvailabilityHtml(availability: Availability, pageLayout: PageLayout): string {
   const { names, windows, range, timeZone, hour24 } = availability;
   const unknownNotice = formatUnknownNotice(availability);
+  const days = splitWindowsByDay(windows, range, timeZone);
+  const lineCount = days.reduce((total, { parts }) => total + Math.max(1, parts.length), 0);
   const body = markup`<header>
 <h1>Free together <span>${formatDateRange(range)}</span></h1>
 <p class="names">${formatList(names)}</p>
@@ -120,8 +129,8 @@ export function buildAvailabilityHtml(availability: Availability, pageLayout: Pa
 <p class="summary">${formatSummary(availability)}</p></div>
 ${unknownNotice !== null && markup`<p class="notice">${unknownNotice}</p>`}
 </header>
-${renderAxis(hour24)}
-${splitWindowsByDay(windows, range, timeZone).map((day) => renderDay(day, availability))}`;
+<div class="days${lineCount <= MAX_SPACIOUS_LINE_COUNT && ' spacious'}">${renderAxis(hour24)}
+${days.map((day) => renderDay(day, availability))}</div>`;
   const title = `Free together, ${formatDateRange(range)}`;
   return renderPrintDocument({ title, styles: STYLES, body }, pageLayout);
 }
