@@ -29,8 +29,8 @@ const sharedConfig = {
 };
 
 module.exports = {
-  // The first test of a screen file also loads React Native and the app.
-  testTimeout: 30_000,
+  // With a cold Babel cache, the first test of a screen file also compiles much of React Native.
+  testTimeout: 180_000,
   // Each screen file leaves a copy of React Native in its worker's heap.
   workerIdleMemoryLimit: '1GB',
   projects: [
@@ -52,6 +52,11 @@ module.exports = {
         '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src',
         '^react-native-gesture-handler/ReanimatedSwipeable$':
           '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
+      },
+      // Animations and delays then advance only inside userEvent and waitFor, on any machine.
+      fakeTimers: {
+        enableGlobally: true,
+        doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
       },
       setupFiles: ['react-native-gesture-handler/jestSetup'],
       setupFilesAfterEnv: ['<rootDir>/jest.setup.js'],

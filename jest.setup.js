@@ -1,7 +1,10 @@
+// Loading this library resets the fake timers, which would drop the ones that Reanimated sets as it
+// loads.
+require('@testing-library/react-native');
 require('react-native-reanimated').setUpTests();
 
-// A screen test waits for real SQLite and for the whole app to render.
-require('@testing-library/react-native').configure({ asyncUtilTimeout: 5000 });
+// Compiling SQLite's WebAssembly takes real time, which waitFor does not allow for on fake timers.
+beforeAll(() => require('sql.js')());
 
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
