@@ -1,9 +1,12 @@
 import type { ShiftKind } from '../domain/segments';
 
+// The paths are adapted from Lucide (https://lucide.dev), copyright (c) 2026 Lucide Icons and
+// Contributors, under the ISC licence. The full notice is in licenses/lucide.txt.
+
 const HORIZON_PATH =
   'M16 17a4 4 0 0 0-8 0M19.07 9.93l-1.41 1.41M2 17h2M20 17h2M22 21H2M4.93 9.93l1.41 1.41';
 
-/** The screens' Lucide icons (ISC licence) as 24-unit SVG paths, for the PDF and the widget. */
+/** The screens' icons as 24-unit SVG paths, for the PDF and the widget. */
 export const SHIFT_ICON_PATHS: Record<ShiftKind, string> = {
   long: 'M2 12a10 10 0 1 0 20 0a10 10 0 1 0-20 0M12 6v6l4 2',
   night:

@@ -1,7 +1,10 @@
 import { SHIFT_ICON_PATHS } from '../theme/shiftIconPaths';
 import type { WidgetIcon } from './snapshotTypes';
 
-/** Lucide icons (ISC licence) as path data, since a widget mounts no components. */
+// The paths are adapted from Lucide (https://lucide.dev), copyright (c) 2026 Lucide Icons and
+// Contributors, under the ISC licence. The full notice is in licenses/lucide.txt.
+
+/** Path data, because a widget mounts no components. */
 const ICON_PATHS: Record<WidgetIcon, string> = {
   ...SHIFT_ICON_PATHS,
   off: 'M7 12h10',
