@@ -28,7 +28,7 @@ export function SegmentedControl<Value>(props: SegmentedControlProps<Value>) {
             onPress={() => onChange(option.value)}
             style={styles.target}
           >
-            <View style={[styles.segment, isSelected && styles.selected]}>
+            <View collapsable={false} style={[styles.segment, isSelected && styles.selected]}>
               <Text
                 weight={isSelected ? 'semibold' : 'medium'}
                 color={isSelected ? 'text' : 'secondaryText'}

@@ -23,7 +23,11 @@ function CycleDiagram({ days }: { days: readonly ShiftType[] }) {
   return splitIntoChunks(days, rowLength).map((rowDays, rowIndex) => (
     <View key={rowIndex} style={styles.diagramRow}>
       {rowDays.map((day, dayIndex) => (
-        <View key={dayIndex} style={[styles.day, day.length === 0 && styles.dayOff]}>
+        <View
+          key={dayIndex}
+          collapsable={false}
+          style={[styles.day, day.length === 0 && styles.dayOff]}
+        >
           {day.map((segment) => (
             <View
               key={segment.start}

@@ -79,6 +79,7 @@ function UnmemoizedDayCell({ cell, isToday, isSelected, hour24, width, onPress }
       style={styles.target}
     >
       <View
+        collapsable={false}
         style={[
           styles.cell,
           isInMonth && !isUnknown && styles.knownCell,

@@ -9,13 +9,16 @@ import { getShownProfileCount, PROFILE_ROW_HEIGHT } from './gridLayout';
 
 function ProfileRow({ day, isMuted }: { day: ProfileDay; isMuted: boolean }) {
   const { scheme, colors } = useTheme();
-  if (day.status === 'off' && !day.isChanged) return <View style={styles.row} />;
+  if (day.status === 'off' && !day.isChanged) {
+    return <View collapsable={false} style={styles.row} />;
+  }
 
   const profileSwatch = createProfileSwatch(day.profileColor, scheme);
   const swatch = isMuted ? createMutedSwatch(profileSwatch, scheme) : profileSwatch;
   const isWorked = day.status === 'work';
   return (
     <View
+      collapsable={false}
       style={[
         styles.row,
         isWorked && { backgroundColor: swatch.tint },
