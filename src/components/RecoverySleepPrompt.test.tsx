@@ -8,8 +8,9 @@ import {
   DAY_SHIFT,
   NIGHT_SHIFT,
 } from '../testing/builders';
-import { enterText, openProfileEditor, pressButton } from '../testing/editorActions';
+import { openProfileEditor } from '../testing/editorActions';
 import { renderApp } from '../testing/renderApp';
+import { enterText, pressButton } from '../testing/userActions';
 
 const QUESTION = 'How long do you sleep after a night shift?';
 

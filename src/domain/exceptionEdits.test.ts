@@ -44,6 +44,15 @@ test('leave trims an exception that starts inside it', () => {
   expect(listPeriods(actual)).toEqual(['2026-03-15/2026-03-20', '2026-03-10/2026-03-14']);
 });
 
+test('editing only the note of leave keeps the changed days inside it', () => {
+  const leave = buildLeave('2026-03-10', '2026-03-14');
+  const schedule = applyAssignments([BASE, leave], ['2026-03-12', NIGHT_SHIFT]);
+
+  const actual = saveRotation(schedule, { ...leave, note: 'Spain' });
+
+  expect(listPeriods(actual)).toEqual(['2026-03-10/2026-03-14', '2026-03-12/2026-03-12']);
+});
+
 test('a permanent exception replaces the one with its start date', () => {
   const schedule = buildSchedule({ rotations: [buildLeave('2026-03-12', null)] });
   const exception = buildRotation([NIGHT_SHIFT], { effectiveFrom: '2026-03-12' });

@@ -1,4 +1,5 @@
 import { removeById, upsertById } from './collections';
+import { extractCycle, isSameCycle } from './cycles';
 import { addDays } from './dates';
 import {
   comparePrecedence,
@@ -56,6 +57,16 @@ export function findRotationWithSamePeriod(
   );
 }
 
+/** True when `rotations` holds a version of `rotation` with the same effective period and cycle. */
+export function isNoteOnlyEdit(rotations: readonly Rotation[], rotation: Rotation): boolean {
+  const previous = rotations.find(({ id }) => id === rotation.id);
+  return (
+    previous !== undefined &&
+    getEffectivePeriodKey(previous) === getEffectivePeriodKey(rotation) &&
+    isSameCycle(extractCycle(previous), extractCycle(rotation))
+  );
+}
+
 /** Returns the other temporary exceptions that saving `exception` trims or removes. */
 export function findOverriddenExceptions(
   rotations: readonly Rotation[],
@@ -88,12 +99,13 @@ function getRemainderAfter(
 /**
  * Inserts or updates `rotation` so that it takes effect: a rotation with the same effective period
  * is replaced, and temporary exceptions that would hide a temporary one are trimmed or removed.
+ * An edit of the note alone leaves the other rotations unchanged.
  */
 export function saveRotation(schedule: Schedule, rotation: Rotation): Schedule {
   const replacedId = findRotationWithSamePeriod(schedule.rotations, rotation)?.id;
   let rotations = schedule.rotations.filter(({ id }) => id !== replacedId);
 
-  if (isTemporaryException(rotation)) {
+  if (isTemporaryException(rotation) && !isNoteOnlyEdit(rotations, rotation)) {
     const others = rotations.filter(({ id }) => id !== rotation.id);
     const overridden = findOverriddenExceptions(others, rotation);
     const remaindersById = new Map(

@@ -134,3 +134,19 @@ export function getLastKnownDate(rotations: readonly Rotation[]): LocalDate | nu
   }
   return hasShift ? lastDate : null;
 }
+
+/** `lastKnownDate` is the result of `getLastKnownDate`. */
+export function isUnknownDate(date: LocalDate, lastKnownDate: LocalDate | null): boolean {
+  return lastKnownDate !== null && date > lastKnownDate;
+}
+
+/** Returns the earliest date of any exception, or null without one. */
+export function getFirstEnteredDate(rotations: readonly Rotation[]): LocalDate | null {
+  let firstDate: LocalDate | null = null;
+  for (const { effectiveFrom } of rotations) {
+    if (effectiveFrom !== null && (firstDate === null || effectiveFrom < firstDate)) {
+      firstDate = effectiveFrom;
+    }
+  }
+  return firstDate;
+}

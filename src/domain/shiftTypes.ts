@@ -1,6 +1,17 @@
 import { compareStrings, groupByKey } from './collections';
+import { addDays } from './dates';
+import { listRotationDays } from './rotations';
 import { extractSegmentDefinition, getSegmentLabel } from './segments';
-import type { IdGenerator, Rotation, SegmentDefinition, ShiftSegment, ShiftType } from './types';
+import type {
+  IdGenerator,
+  LocalDate,
+  Rotation,
+  SegmentDefinition,
+  ShiftSegment,
+  ShiftType,
+} from './types';
+
+const NEARBY_DAY_COUNT = 35;
 
 function getSegmentKey({ start, end, overnight, color, label }: SegmentDefinition): string {
   return `${start}|${end}|${overnight}|${color}|${label.length}|${label}`;
@@ -48,6 +59,14 @@ export function listShiftTypes(rotations: readonly Rotation[]): ShiftType[] {
         : [...groupByKey(segments, ({ cycleDay }) => cycleDay).values()],
     ),
   );
+}
+
+/** Returns the shift types worked within `NEARBY_DAY_COUNT` days of `date`, or else all of them. */
+export function listNearbyShiftTypes(rotations: readonly Rotation[], date: LocalDate): ShiftType[] {
+  const range = { from: addDays(date, -NEARBY_DAY_COUNT), to: addDays(date, NEARBY_DAY_COUNT) };
+  const days = listRotationDays(rotations, range).map(({ segments }) => segments);
+  const shiftTypes = listDistinctShiftTypes(days);
+  return shiftTypes.length > 0 ? shiftTypes : listShiftTypes(rotations);
 }
 
 /**

@@ -60,9 +60,24 @@ test('counts each segment of a split shift', () => {
 });
 
 test('does not count unknown days as days off', () => {
-  const totals = calculateTotalsOf([buildOneDayException('2026-03-10', DAY_SHIFT)]);
+  const totals = calculateTotalsOf([
+    buildOneDayException('2026-03-01', DAY_SHIFT),
+    buildOneDayException('2026-03-10', DAY_SHIFT),
+  ]);
 
-  expect(totals).toMatchObject({ dayOffCount: 9, unknownDayCount: 21 });
+  expect(totals).toMatchObject({ dayOffCount: 8, unknownDayCount: 21 });
+});
+
+test('does not count the days before the first entered one as days off', () => {
+  const rotations = [
+    buildOneDayException('2026-03-10', DAY_SHIFT),
+    buildOneDayException('2026-03-12', DAY_SHIFT),
+  ];
+
+  expect(calculateTotalsOf(rotations, getYearRange(2026))).toMatchObject({
+    dayOffCount: 1,
+    unknownDayCount: 362,
+  });
 });
 
 test('covers 366 days in a leap year', () => {

@@ -1,5 +1,5 @@
 import { mergeIntervals, sumDurationsMin } from './intervals';
-import type { ScheduleDay } from './scheduleDays';
+import { isDayEntered, type ScheduleDay } from './scheduleDays';
 import { getShiftKind } from './segments';
 
 export interface Totals {
@@ -9,16 +9,18 @@ export interface Totals {
   workedMin: number;
   nightCount: number;
   dayOffCount: number;
+  /** The dates after the last entered one and before the first. */
   unknownDayCount: number;
 }
 
 export function calculateTotals(days: readonly ScheduleDay[]): Totals {
   const shifts = days.flatMap((day) => day.shifts);
+  const enteredDays = days.filter(isDayEntered);
   return {
     shiftCount: shifts.length,
     workedMin: sumDurationsMin(mergeIntervals(shifts)),
     nightCount: shifts.filter(({ segment }) => getShiftKind(segment) === 'night').length,
-    dayOffCount: days.filter(({ status }) => status === 'off').length,
-    unknownDayCount: days.filter(({ status }) => status === 'unknown').length,
+    dayOffCount: enteredDays.filter(({ status }) => status === 'off').length,
+    unknownDayCount: days.length - enteredDays.length,
   };
 }

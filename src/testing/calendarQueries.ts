@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 const CELL_NAME_PATTERN = /^\w+day \d+ \w+(?=,)/;
 
@@ -18,10 +18,6 @@ export function findCell(dayAndMonth: string) {
 /** `month` is written as "March 2026". */
 export function getTitle(month: string) {
   return screen.getByRole('button', { name: `${month}, choose a month` });
-}
-
-export function pressButton(name: string | RegExp): Promise<void> {
-  return userEvent.press(screen.getByRole('button', { name }));
 }
 
 /**

@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { waitFor } from '@testing-library/react-native';
 
 import { listRotationDays } from '../domain/rotations';
 import { getShiftTypeLabel } from '../domain/shiftTypes';
@@ -6,21 +6,13 @@ import type { LocalDate, PlannerData, Rotation } from '../domain/types';
 import { buildPlannerData, buildSchedule } from './builders';
 import { openDayDetail } from './openDayDetail';
 import { renderApp, type RenderAppOptions } from './renderApp';
+import { pressButton, pressControl } from './userActions';
 
 type App = Awaited<ReturnType<typeof renderApp>>;
 
-export async function pressButton(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
-/** Replaces the text of the field named `label`. */
-export async function enterText(label: string, text: string): Promise<void> {
-  await fireEvent.changeText(await screen.findByLabelText(label), text);
-}
-
 export async function openProfiles(options?: RenderAppOptions) {
   const app = await renderApp(options);
-  await userEvent.press(screen.getByRole('tab', { name: 'Profiles' }));
+  await pressControl('tab', 'Profiles');
   return app;
 }
 

@@ -11,6 +11,7 @@ import {
 import household from '../../testing/fixtures/household.json';
 import { readHousehold } from '../../testing/readHousehold';
 import { renderApp } from '../../testing/renderApp';
+import { pressButton } from '../../testing/userActions';
 
 const HOUSEHOLD_FILE = JSON.stringify(household);
 const CURRENT_DATA = buildPlannerData([buildSchedule({ profile: { name: 'Current' } })]);
@@ -22,10 +23,6 @@ async function pickBackup(content, { data = CURRENT_DATA, failures = [], ...file
     await userEvent.press(screen.getByRole('tab', { name: 'Settings' }));
   await userEvent.press(screen.getByRole('button', { name: /^Restore a backup/ }));
   return app;
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 test("previews the file's counts beside the current ones", async () => {

@@ -4,10 +4,8 @@ import { getCycleDay } from '../../domain/rotations';
 import { isSameShiftType } from '../../domain/shiftTypes';
 import { formatCount } from '../../domain/textFormat';
 import type { ShiftType } from '../../domain/types';
-import { useServices } from '../../store/plannerContext';
 import { Notice } from '../../ui/Notice';
 import { Section } from '../../ui/Section';
-import { confirmShiftRemoval } from './confirmShiftRemoval';
 import { findOverlapNotice } from './cycleSummary';
 import type { ReferenceDate } from './CycleDayPicker';
 import { CycleGrid } from './CycleGrid';
@@ -15,6 +13,7 @@ import { reduceCycle, type CycleAction, type CycleState } from './cycleReducer';
 import { CycleSettingsCard } from './CycleSettingsCard';
 import { ShiftPalette } from './ShiftPalette';
 import { ShiftTypeEditor } from './ShiftTypeEditor';
+import { useShiftRemovalConfirmation } from './useShiftRemovalConfirmation';
 
 type EditTarget =
   | { kind: 'newShiftType' }
@@ -73,7 +72,7 @@ interface CycleEditorProps {
 /** The fields that the rotation and exception editors share, as direct children of a `Screen`. */
 export function CycleEditor({ state, referenceDate, anchorDateError, dispatch }: CycleEditorProps) {
   const { anchorDate, days, shiftTypes, selectedShiftType } = state;
-  const { showDialog } = useServices();
+  const confirmShiftRemoval = useShiftRemovalConfirmation(days);
   const [editTarget, setEditTarget] = useState<EditTarget | null>(null);
   const shiftEdit = editTarget && buildShiftEdit(editTarget, days);
   const overlapNotice = findOverlapNotice(days);
@@ -86,7 +85,7 @@ export function CycleEditor({ state, referenceDate, anchorDateError, dispatch }:
   const editDay = useCallback((cycleDay: number) => setEditTarget({ kind: 'day', cycleDay }), []);
 
   async function clearDays() {
-    if (await confirmShiftRemoval(showDialog, days)) assignShift([...days.keys()], []);
+    if (await confirmShiftRemoval()) assignShift([...days.keys()], []);
   }
 
   return (

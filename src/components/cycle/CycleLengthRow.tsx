@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { MAX_CYCLE_LENGTH } from '../../domain/limits';
 import { formatCount } from '../../domain/textFormat';
 import type { ShiftType } from '../../domain/types';
-import { useServices } from '../../store/plannerContext';
 import { MIN_TOUCH_SIZE, RADII } from '../../theme/metrics';
 import { Row } from '../../ui/Row';
 import { Sheet } from '../../ui/Sheet';
@@ -12,7 +11,7 @@ import { Stepper } from '../../ui/Stepper';
 import { Text } from '../../ui/Text';
 import { createStylesHook } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
-import { confirmShiftRemoval } from './confirmShiftRemoval';
+import { useShiftRemovalConfirmation } from './useShiftRemovalConfirmation';
 import { WEEK_GRID_CELL, WeekGrid } from './WeekGrid';
 
 const CYCLE_LENGTHS = Array.from({ length: MAX_CYCLE_LENGTH }, (_, index) => index + 1);
@@ -67,13 +66,13 @@ interface CycleLengthRowProps {
 
 /** Asks before a shorter cycle drops shifts. */
 export function CycleLengthRow({ days, onChange }: CycleLengthRowProps) {
-  const { showDialog } = useServices();
+  const confirmShiftRemoval = useShiftRemovalConfirmation(days);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const cycleLength = days.length;
 
   async function changeCycleLength(nextLength: number) {
     setIsSheetOpen(false);
-    if (await confirmShiftRemoval(showDialog, days, nextLength)) onChange(nextLength);
+    if (await confirmShiftRemoval(nextLength)) onChange(nextLength);
   }
 
   return (

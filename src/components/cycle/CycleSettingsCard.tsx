@@ -4,17 +4,16 @@ import { getAnchorDate } from '../../domain/cycles';
 import { getCycleDay } from '../../domain/rotations';
 import { capitalizeText } from '../../domain/textFormat';
 import type { Cycle } from '../../domain/types';
-import { useServices } from '../../store/plannerContext';
 import { ListCard } from '../../ui/Card';
 import { FullScreenModal } from '../../ui/FullScreenModal';
 import { Row } from '../../ui/Row';
 import { DateField } from '../DateField';
-import { confirmShiftRemoval } from './confirmShiftRemoval';
 import { CycleDayPicker, type ReferenceDate } from './CycleDayPicker';
 import { CycleLengthRow } from './CycleLengthRow';
 import type { CycleAction } from './cycleReducer';
 import { PatternPicker } from './PatternPicker';
 import { findMatchingPattern } from './patternSearch';
+import { useShiftRemovalConfirmation } from './useShiftRemovalConfirmation';
 
 interface CycleSettingsCardProps {
   cycle: Cycle;
@@ -26,7 +25,7 @@ interface CycleSettingsCardProps {
 export function CycleSettingsCard(props: CycleSettingsCardProps) {
   const { cycle, referenceDate, anchorDateError, dispatch } = props;
   const { anchorDate, days } = cycle;
-  const { showDialog } = useServices();
+  const confirmShiftRemoval = useShiftRemovalConfirmation(days);
   const [openPicker, setOpenPicker] = useState<'pattern' | 'cycleDay' | null>(null);
   const pattern = useMemo(() => findMatchingPattern(days), [days]);
   const dayNumber = getCycleDay({ anchorDate, cycleLength: days.length }, referenceDate.date) + 1;
@@ -39,7 +38,7 @@ export function CycleSettingsCard(props: CycleSettingsCardProps) {
 
   async function replaceCycle(selected: Cycle) {
     const isBlank = selected.days.flat().length === 0;
-    if (isBlank && !(await confirmShiftRemoval(showDialog, days))) return;
+    if (isBlank && !(await confirmShiftRemoval())) return;
     applySelection({ type: 'replaceCycle', cycle: selected });
   }
 

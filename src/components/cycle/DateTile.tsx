@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatLongDate, formatShortWeekday } from '../../domain/dateFormat';
 import { getDayOfMonth } from '../../domain/dates';
-import type { RotationDay } from '../../domain/rotations';
+import type { DatedShiftType } from '../../domain/scheduleDays';
 import { getSegmentPaletteName } from '../../domain/segments';
 import { RADII } from '../../theme/metrics';
 import { Icon } from '../../ui/Icon';
@@ -14,26 +14,26 @@ import { getShiftGlyph } from '../ShiftIcon';
 const ICON_SIZE = 12;
 
 /** "Thursday 12 March, Night, 19:00 to 07:00 next day", for screen readers. */
-export function describeRotationDay({ date, segments }: RotationDay, hour24: boolean): string {
-  return `${formatLongDate(date)}, ${describeShiftType(segments, hour24)}`;
+export function describeDateTile({ date, shiftType }: DatedShiftType, hour24: boolean): string {
+  return `${formatLongDate(date)}, ${shiftType ? describeShiftType(shiftType, hour24) : 'Not entered'}`;
 }
 
 interface DateTileProps {
-  day: RotationDay;
+  day: DatedShiftType;
   /** The tile's colour on a day off. */
   dayOffColor: 'background' | 'surface';
 }
 
-/** A date in the colour of its first shift, with one icon per shift. */
-export function DateTile({ day: { date, segments }, dayOffColor }: DateTileProps) {
+/** A date in the colour of its first shift, with one icon per shift. An unknown one is unfilled. */
+export function DateTile({ day: { date, shiftType }, dayOffColor }: DateTileProps) {
   const { colors, palette } = useTheme();
-  const [firstSegment] = segments;
+  const firstSegment = shiftType?.[0];
   const { text, tint } = firstSegment
     ? palette[getSegmentPaletteName(firstSegment)]
     : { text: colors.secondaryText, tint: colors[dayOffColor] };
 
   return (
-    <View style={[styles.tile, { backgroundColor: tint }]}>
+    <View style={[styles.tile, shiftType && { backgroundColor: tint }]}>
       <Text variant="grid" weight="medium" style={{ color: text }}>
         {formatShortWeekday(date)}
       </Text>
@@ -41,7 +41,12 @@ export function DateTile({ day: { date, segments }, dayOffColor }: DateTileProps
         {getDayOfMonth(date)}
       </Text>
       <View style={styles.icons}>
-        {segments.map((segment, index) => (
+        {shiftType === null && (
+          <Text variant="grid" color="secondaryText" maxFontSizeMultiplier={1}>
+            ?
+          </Text>
+        )}
+        {shiftType?.map((segment, index) => (
           <Icon key={index} glyph={getShiftGlyph(segment)} size={ICON_SIZE} tintColor={text} />
         ))}
       </View>

@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 
 import { createDateRange } from '../../domain/dates';
-import { listRotationDays } from '../../domain/rotations';
+import { listDatedShiftTypes } from '../../domain/scheduleDays';
 import { formatDecimalHours } from '../../domain/timeFormat';
 import type { Cycle, LocalDate, Rotation } from '../../domain/types';
 import { useSettings } from '../../store/plannerContext';
 import { Card } from '../../ui/Card';
 import { Section } from '../../ui/Section';
 import { getAverageWeeklyMin } from './cycleSummary';
-import { DateTile, describeRotationDay } from './DateTile';
+import { DateTile, describeDateTile } from './DateTile';
 import { WEEK_GRID_CELL } from './WeekGrid';
 
 const PREVIEW_DAY_COUNT = 14;
@@ -23,7 +23,7 @@ interface SchedulePreviewProps {
 
 export function SchedulePreview({ title, rotations, from, cycleDays }: SchedulePreviewProps) {
   const { hour24 } = useSettings();
-  const days = listRotationDays(rotations, createDateRange(from, PREVIEW_DAY_COUNT));
+  const days = listDatedShiftTypes(rotations, createDateRange(from, PREVIEW_DAY_COUNT));
   const detail =
     cycleDays && `${formatDecimalHours(getAverageWeeklyMin(cycleDays))} a week on average`;
   return (
@@ -34,7 +34,7 @@ export function SchedulePreview({ title, rotations, from, cycleDays }: ScheduleP
             key={day.date}
             accessible
             role="img"
-            aria-label={describeRotationDay(day, hour24)}
+            aria-label={describeDateTile(day, hour24)}
             style={WEEK_GRID_CELL}
           >
             <DateTile day={day} dayOffColor="background" />

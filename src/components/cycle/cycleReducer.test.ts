@@ -49,3 +49,18 @@ test('offers the shift type of a day that was edited on its own', () => {
 
   expect(reduceCycle(STATE, action).shiftTypes).toEqual([DAY_SHIFT, LATE_SHIFT, NIGHT_SHIFT]);
 });
+
+test("offers the profile's shift types for a cycle without shifts", () => {
+  const state = createCycleState({ anchorDate: '2026-03-02', days: [DAY_OFF] }, [LATE_SHIFT]);
+
+  expect(state.shiftTypes).toEqual([LATE_SHIFT]);
+});
+
+test('keeps offering the shift types after a blank cycle replaces the days', () => {
+  const cycle = { anchorDate: '2026-03-02', days: [DAY_OFF] } as const;
+
+  expect(reduceCycle(STATE, { type: 'replaceCycle', cycle }).shiftTypes).toEqual([
+    DAY_SHIFT,
+    NIGHT_SHIFT,
+  ]);
+});

@@ -20,21 +20,26 @@ export type CycleAction =
   | { type: 'replaceShiftType'; previous: ShiftType; shiftType: ShiftType }
   | { type: 'assignShift'; cycleDays: readonly number[]; shiftType: ShiftType };
 
-/** Offered for a cycle that has no shift yet. */
+/** Offered to a profile that has no shift yet. */
 const DEFAULT_SHIFT_TYPES: readonly ShiftType[] = [
   [createSegment('09:00', '17:00', 'Day')],
   [createSegment('22:00', '06:00', 'Night')],
 ];
 
-export function createCycleState({ anchorDate, days }: Cycle): CycleState {
-  const usedShiftTypes = listDistinctShiftTypes(days);
-  const shiftTypes = usedShiftTypes.length > 0 ? usedShiftTypes : DEFAULT_SHIFT_TYPES;
+/** A cycle without shifts offers `fallbackShiftTypes`, so that their times need no retyping. */
+export function createCycleState(
+  { anchorDate, days }: Cycle,
+  fallbackShiftTypes: readonly ShiftType[] = [],
+): CycleState {
+  const shiftTypes =
+    [listDistinctShiftTypes(days), fallbackShiftTypes].find(({ length }) => length > 0) ??
+    DEFAULT_SHIFT_TYPES;
   return { anchorDate, days, shiftTypes, selectedShiftType: shiftTypes[0] ?? null };
 }
 
 export function reduceCycle(state: CycleState, action: CycleAction): CycleState {
   return match(action)
-    .with({ type: 'replaceCycle' }, ({ cycle }) => createCycleState(cycle))
+    .with({ type: 'replaceCycle' }, ({ cycle }) => createCycleState(cycle, state.shiftTypes))
     .with({ type: 'setAnchorDate' }, ({ anchorDate }) => ({ ...state, anchorDate }))
     .with({ type: 'setCycleLength' }, ({ cycleLength }) => ({
       ...state,

@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import {
   buildOneDayException,
@@ -8,12 +8,12 @@ import {
   DAY_OFF,
   DAY_SHIFT,
 } from '../../testing/builders';
-import { getCell, pressButton } from '../../testing/calendarQueries';
+import { getCell } from '../../testing/calendarQueries';
 import { readHousehold } from '../../testing/readHousehold';
 import { renderApp } from '../../testing/renderApp';
+import { pressButton, selectRadio } from '../../testing/userActions';
 
 const renderHousehold = () => renderApp({ data: readHousehold() });
-const selectProfile = (name) => userEvent.press(screen.getByRole('radio', { name }));
 
 function buildDayWorkers(profileCount) {
   return buildPlannerData(
@@ -29,7 +29,7 @@ function buildDayWorkers(profileCount) {
 test('a cell names each profile', async () => {
   await renderApp({ data: buildDayWorkers(2) });
 
-  await selectProfile('All');
+  await selectRadio('All');
 
   expect(getCell('2 March')).toHaveAccessibleName(
     'Monday 2 March, P1: Day, 07:00 to 19:00, P2: Day, 07:00 to 19:00',
@@ -42,7 +42,7 @@ test.each([
 ])('with %i profiles at work, a cell reads "%s"', async (profileCount, expectedText) => {
   await renderApp({ data: buildDayWorkers(profileCount) });
 
-  await selectProfile('All');
+  await selectRadio('All');
 
   expect(getCell('2 March')).toHaveTextContent(expectedText);
 });
@@ -50,14 +50,14 @@ test.each([
 test('marks a date that no shift overlaps', async () => {
   await renderHousehold();
 
-  await selectProfile('All');
+  await selectRadio('All');
 
   expect(getCell('21 March')).toHaveTextContent(/All off/);
 });
 
 test('the card gives the next shared window and opens Compare', async () => {
   await renderHousehold();
-  await selectProfile('All');
+  await selectRadio('All');
 
   await pressButton('Next time all are free, Today 11:00–13:45');
 
@@ -72,7 +72,7 @@ test('the card names the profile whose unknown dates stop the search', async () 
   });
   await renderApp({ data: buildPlannerData([buildSchedule(), nurse]) });
 
-  await selectProfile('All');
+  await selectRadio('All');
 
   expect(screen.getByText('Nothing entered for Amara after Tue 10 Mar')).toBeOnTheScreen();
 });
@@ -80,7 +80,7 @@ test('the card names the profile whose unknown dates stop the search', async () 
 test('with five profiles, the card asks to pick up to four', async () => {
   await renderApp({ data: buildDayWorkers(5) });
 
-  await selectProfile('All');
+  await selectRadio('All');
 
   expect(screen.getByText('Pick up to four people in Compare')).toBeOnTheScreen();
 });

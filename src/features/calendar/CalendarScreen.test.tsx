@@ -6,18 +6,12 @@ import {
   buildSchedule,
   DAY_SHIFT,
 } from '../../testing/builders';
-import {
-  findCell,
-  getCell,
-  getTitle,
-  pressButton,
-  recordCellRenders,
-} from '../../testing/calendarQueries';
+import { findCell, getCell, getTitle, recordCellRenders } from '../../testing/calendarQueries';
 import { readHousehold } from '../../testing/readHousehold';
 import { renderApp } from '../../testing/renderApp';
+import { pressButton, selectRadio } from '../../testing/userActions';
 
 const renderHousehold = (options = {}) => renderApp({ data: readHousehold(), ...options });
-const selectProfile = (name) => userEvent.press(screen.getByRole('radio', { name }));
 
 describe('one profile', () => {
   test('starts on the current month of the first profile', async () => {
@@ -49,7 +43,7 @@ describe('one profile', () => {
   test("names the profile's zone when it differs from the device's", async () => {
     await renderHousehold();
 
-    await selectProfile('Sister');
+    await selectRadio('Sister');
 
     expect(screen.getByText('Shown in Madrid time')).toBeOnTheScreen();
   });
@@ -57,7 +51,7 @@ describe('one profile', () => {
   test("marks today in the profile's zone", async () => {
     await renderHousehold({ now: '2026-03-12T23:30Z' });
 
-    await selectProfile('Sister');
+    await selectRadio('Sister');
 
     expect(getCell('13 March')).toHaveAccessibleName(/today$/);
   });
@@ -73,7 +67,7 @@ describe('one profile', () => {
 
   test('presets Export to the month and profile in view', async () => {
     await renderHousehold();
-    await selectProfile('Partner');
+    await selectRadio('Partner');
     await pressButton('Next month');
 
     await pressButton('Export');

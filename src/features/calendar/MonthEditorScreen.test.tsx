@@ -7,9 +7,10 @@ import {
   DAY_OFF,
   DAY_SHIFT,
 } from '../../testing/builders';
-import { getCell, getTitle, pressButton, recordCellRenders } from '../../testing/calendarQueries';
+import { getCell, getTitle, recordCellRenders } from '../../testing/calendarQueries';
 import { readHousehold } from '../../testing/readHousehold';
 import { renderApp } from '../../testing/renderApp';
+import { pressButton, selectRadio } from '../../testing/userActions';
 
 const SAVE_FAILURE_TOAST = { kind: 'error', title: 'Could not save. Nothing was changed.' };
 
@@ -28,16 +29,12 @@ function pauseQueries(connection) {
   return resumeQueries;
 }
 
-function selectChip(name) {
-  return userEvent.press(screen.getByRole('radio', { name }));
-}
-
 function waitForCellName(dayAndMonth, expectedName) {
   return waitFor(() => expect(getCell(dayAndMonth)).toHaveAccessibleName(expectedName));
 }
 
 async function assignShift(chipName, dayAndMonth, expectedName) {
-  await selectChip(chipName);
+  await selectRadio(chipName);
   await userEvent.press(getCell(dayAndMonth));
   await waitForCellName(dayAndMonth, expectedName);
 }
@@ -57,7 +54,7 @@ test('a tap assigns the selected shift, with haptic feedback', async () => {
 
 test('assigning a day shift re-renders only the cell of its date', async () => {
   await openEditor();
-  await selectChip(/^Day/);
+  await selectRadio(/^Day/);
   const listRenderedCells = recordCellRenders();
 
   await userEvent.press(getCell('16 March'));
@@ -173,7 +170,7 @@ test('asks about recovery sleep after Done, not between taps', async () => {
 
 test('with all profiles in view, asks whose month to edit', async () => {
   await renderApp({ data: readHousehold() });
-  await selectChip('All');
+  await selectRadio('All');
   await pressButton('Paint the month');
 
   await userEvent.press(await screen.findByRole('button', { name: 'Partner' }));

@@ -6,9 +6,10 @@ import {
   buildSchedule,
   DAY_SHIFT,
 } from '../../testing/builders';
-import { getTitle, pressButton } from '../../testing/calendarQueries';
+import { getTitle } from '../../testing/calendarQueries';
 import { readHousehold } from '../../testing/readHousehold';
 import { renderApp } from '../../testing/renderApp';
+import { pressButton } from '../../testing/userActions';
 
 async function openYear(options = {}) {
   await renderApp({ data: readHousehold(), ...options });
@@ -36,7 +37,7 @@ test('does not count unknown dates as days off', async () => {
 
   await openYear({ data: buildPlannerData([nurse]) });
 
-  const name = 'March 2026, 1 shift, 9 days off, 21 days not entered';
+  const name = 'March 2026, 1 shift, 0 days off, 30 days not entered';
   expect(screen.getByRole('button', { name })).toBeOnTheScreen();
 });
 

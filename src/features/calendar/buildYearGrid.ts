@@ -1,6 +1,6 @@
 import { groupByKey } from '../../domain/collections';
 import { getWeekday, getYearMonth, getYearRange, listWeekdays } from '../../domain/dates';
-import { listScheduleDays, type ScheduleDay } from '../../domain/scheduleDays';
+import { isDayEntered, listScheduleDays, type ScheduleDay } from '../../domain/scheduleDays';
 import { getSegmentPaletteName } from '../../domain/segments';
 import { getShiftTypeLabel } from '../../domain/shiftTypes';
 import { calculateTotals, type Totals } from '../../domain/totals';
@@ -31,9 +31,10 @@ export interface YearGrid {
   legend: LegendEntry[];
 }
 
-function getAppearance({ status, shifts: [firstShift] }: ScheduleDay): YearDay['appearance'] {
+function getAppearance(day: ScheduleDay): YearDay['appearance'] {
+  const [firstShift] = day.shifts;
   if (firstShift) return getSegmentPaletteName(firstShift.segment);
-  return status === 'unknown' ? 'unknown' : 'off';
+  return isDayEntered(day) ? 'off' : 'unknown';
 }
 
 function buildLegend(days: readonly ScheduleDay[]): LegendEntry[] {

@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import {
   buildCommitment,
@@ -8,7 +8,8 @@ import {
   NIGHT_SHIFT,
 } from '../../testing/builders';
 import { openDayDetail } from '../../testing/openDayDetail';
-import { enterText, openProfileEditor, pressButton } from '../../testing/editorActions';
+import { openProfileEditor } from '../../testing/editorActions';
+import { enterText, pressButton, pressControl, selectRadio } from '../../testing/userActions';
 
 const schedule = buildSchedule({
   rotations: [buildRotation([NIGHT_SHIFT])],
@@ -33,7 +34,7 @@ async function saveCommitment(app) {
   return (await app.readStoredData()).schedules[0].commitments;
 }
 
-const selectWeekly = () => userEvent.press(screen.getByRole('radio', { name: 'Weekly' }));
+const selectWeekly = () => selectRadio('Weekly');
 
 test('creates a public commitment on the date of Day detail', async () => {
   const app = await openDayDetail(
@@ -63,8 +64,8 @@ test('saves weekdays and a last date', async () => {
   const app = await openEditor();
 
   await selectWeekly();
-  await userEvent.press(screen.getByRole('checkbox', { name: 'Monday' }));
-  await userEvent.press(screen.getByRole('switch', { name: 'Stops repeating' }));
+  await pressControl('checkbox', 'Monday');
+  await pressControl('switch', 'Stops repeating');
   await app.setPickerValue('Last date', '2026-05-01');
 
   expect(await saveCommitment(app)).toMatchObject([
@@ -76,7 +77,7 @@ test('saves a note and the private flag', async () => {
   const app = await openEditor();
 
   await enterText('Note', 'Bring the referral');
-  await userEvent.press(screen.getByRole('switch', { name: 'Private' }));
+  await pressControl('switch', 'Private');
 
   expect(await saveCommitment(app)).toMatchObject([
     { note: 'Bring the referral', isPrivate: true },
@@ -143,4 +144,13 @@ test('deletes the commitment after confirmation', async () => {
   await app.answerDialog('Delete');
 
   expect(await screen.findByText('No commitments')).toBeOnTheScreen();
+});
+
+test('says that an edit of a weekly commitment applies to every week', async () => {
+  const commitments = [buildCommitment({ repeatWeekdays: [4] })];
+  await openDayDetail(buildPlannerData([buildSchedule({ commitments })]), 'Thursday 19 March');
+
+  await pressButton(/^Dentist, /);
+
+  expect(screen.getByText('Changes apply to every week, past ones too.')).toBeVisible();
 });

@@ -2,6 +2,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 
+import { useConfirmation } from '../../components/useConfirmation';
 import { useEditorExit } from '../../components/useEditorExit';
 import { DELETE_FAILURE_TITLE, INVALID_FORM_TITLE, useSubmit } from '../../components/useSubmit';
 import { formatCommitmentLength } from '../../domain/commitmentFormat';
@@ -41,7 +42,8 @@ type ScreenProps = StackScreenProps<'CommitmentEditor'>;
 function CommitmentEditor({ schedule, navigation, route }: ScreenProps & { schedule: Schedule }) {
   const { commitmentId, date } = route.params;
   const { profile } = schedule;
-  const { generateId, getCurrentTime, showDialog, showToast } = useServices();
+  const { generateId, getCurrentTime, showToast } = useServices();
+  const requestConfirmation = useConfirmation();
   const commands = useCommands();
   const { hour24 } = useSettings();
   const today = useTodayInZone(profile.timeZone);
@@ -80,14 +82,14 @@ function CommitmentEditor({ schedule, navigation, route }: ScreenProps & { sched
   }
 
   async function deleteCommitment() {
-    const actionId = await showDialog({
+    const isConfirmed = await requestConfirmation({
       title: `Delete ${initialCommitment.title}?`,
       message: isWeekly(initialCommitment)
         ? 'This removes it from every week, past ones too.'
         : undefined,
       actions: [{ id: 'delete', label: 'Delete', isDestructive: true }],
     });
-    if (actionId === null) return;
+    if (!isConfirmed) return;
     const isDeleted = await submit(() => commands.deleteCommitment(initialCommitment), {
       successTitle: 'Commitment deleted',
       failureTitle: DELETE_FAILURE_TITLE,
@@ -119,7 +121,13 @@ function CommitmentEditor({ schedule, navigation, route }: ScreenProps & { sched
           />
         </ListCard>
       </Section>
-      <Section title="When" detail={timeDetails.join(' · ')}>
+      <Section
+        title="When"
+        detail={timeDetails.join(' · ')}
+        footer={
+          isWeekly(initialCommitment) ? 'Changes apply to every week, past ones too.' : undefined
+        }
+      >
         <CommitmentTimeFields draft={draft} errors={timeErrors} onChange={setDraft} />
       </Section>
       {overlapMessage ? <Notice message={overlapMessage} /> : null}

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildCommitment, buildPlannerData, buildSchedule } from '../../testing/builders';
-import { enterText, openProfileEditor, pressButton } from '../../testing/editorActions';
+import { openProfileEditor } from '../../testing/editorActions';
+import { enterText, pressButton } from '../../testing/userActions';
 
 async function openCommitments(commitments) {
   await openProfileEditor('A', { data: buildPlannerData([buildSchedule({ commitments })]) });

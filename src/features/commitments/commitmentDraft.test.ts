@@ -96,3 +96,11 @@ test.each([
     expectedField,
   ]);
 });
+
+test('points to the last date when a weekly commitment ends months after its start', () => {
+  const draft = buildDraft({ repeatWeekdays: [4], end: '2026-06-25T11:00' });
+
+  expect(findDraftErrors(draft).end).toBe(
+    'A weekly commitment can last up to 7 days. To end the series, turn on Stops repeating.',
+  );
+});

@@ -1,5 +1,6 @@
 import { getCommitmentDurationMin, isWeekly } from '../../domain/commitments';
 import { addDays, createDateRange, getWeekday, listDates } from '../../domain/dates';
+import { MAX_WEEKLY_COMMITMENT_DAYS } from '../../domain/limits';
 import {
   createLocalTime,
   getMinuteOfDay,
@@ -104,6 +105,10 @@ export function findDraftErrors(draft: CommitmentDraft): FieldErrors<Commitment>
   const errors = commitmentValidator.findErrors(commitment);
   if (!draft.isRepeating) return errors;
   if (!isWeekly(commitment)) return { ...errors, repeatWeekdays: 'Pick at least one day' };
+  // Such an end is usually meant as the end of the series.
+  if (getCommitmentDurationMin(draft) > MAX_WEEKLY_COMMITMENT_DAYS * MINUTES_PER_DAY) {
+    return { ...errors, end: `${errors.end}. To end the series, turn on Stops repeating.` };
+  }
 
   const firstDate = listDates(createDateRange(splitDateTime(draft.start).date, 7)).find((date) =>
     draft.repeatWeekdays.includes(getWeekday(date)),

@@ -3,14 +3,10 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { buildPlannerData, buildSchedule } from '../../testing/builders';
 import { readHousehold } from '../../testing/readHousehold';
 import { renderApp } from '../../testing/renderApp';
-import { pressButton } from '../../testing/editorActions';
 import { renderCompare } from '../../testing/renderCompare';
+import { pressButton, pressControl } from '../../testing/userActions';
 
 const findButton = (name) => screen.findByRole('button', { name });
-
-async function pressControl(role, name) {
-  await userEvent.press(await screen.findByRole(role, { name }));
-}
 
 describe('profiles', () => {
   test('updates the result when someone is left out', async () => {

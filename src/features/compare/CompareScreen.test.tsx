@@ -7,8 +7,8 @@ import {
   buildSchedule,
   DAY_SHIFT,
 } from '../../testing/builders';
-import { pressButton } from '../../testing/editorActions';
 import { renderCompare } from '../../testing/renderCompare';
+import { pressButton } from '../../testing/userActions';
 
 const getButton = (name) => screen.getByRole('button', { name });
 

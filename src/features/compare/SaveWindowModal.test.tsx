@@ -1,8 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildPlannerData, buildSchedule } from '../../testing/builders';
-import { pressButton } from '../../testing/editorActions';
 import { renderCompare } from '../../testing/renderCompare';
+import { pressButton } from '../../testing/userActions';
 
 /** By default opens the household's window on Saturday 14 March, 14:00–22:30 in London. */
 async function openSaveForm(options = {}, windowName = /^Longest time together/) {

@@ -2,8 +2,8 @@ import { waitFor } from '@testing-library/react-native';
 import ICAL from 'ical.js';
 
 import { readHousehold } from '../../testing/readHousehold';
-import { pressButton } from '../../testing/editorActions';
 import { renderCompare } from '../../testing/renderCompare';
+import { pressButton } from '../../testing/userActions';
 
 test('shares the list as text', async () => {
   const app = await renderCompare();

@@ -6,12 +6,10 @@ import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { ShiftTypeChips } from '../../components/ShiftTypeChips';
-import { addDays } from '../../domain/dates';
 import { assignShift, revertDayToRotation } from '../../domain/exceptionEdits';
 import { MAX_SEGMENTS_PER_DAY } from '../../domain/limits';
-import { hasRepeatingShifts, listRotationDays } from '../../domain/rotations';
-import { getShiftTypeLabel, listDistinctShiftTypes, listShiftTypes } from '../../domain/shiftTypes';
-import type { LocalDate, Rotation, Schedule, ShiftType } from '../../domain/types';
+import { getShiftTypeLabel, listNearbyShiftTypes, listShiftTypes } from '../../domain/shiftTypes';
+import type { LocalDate, Schedule, ShiftType } from '../../domain/types';
 import { useStackNavigation } from '../../navigation/routes';
 import { useServices } from '../../store/plannerContext';
 import { Chip, ChipGroup } from '../../ui/Chip';
@@ -26,30 +24,19 @@ interface ChangeDaySectionProps {
   day: ProfileDay;
 }
 
-/** The shifts worked within this many days of the date are offered first. */
-const NEARBY_DAY_COUNT = 35;
-
-function listShiftTypeChoices(rotations: readonly Rotation[], date: LocalDate) {
-  const range = { from: addDays(date, -NEARBY_DAY_COUNT), to: addDays(date, NEARBY_DAY_COUNT) };
-  const nearbyDays = listRotationDays(rotations, range).map(({ segments }) => segments);
-  return { nearbyTypes: listDistinctShiftTypes(nearbyDays), allTypes: listShiftTypes(rotations) };
-}
-
 export function ChangeDaySection({ schedule, date, day }: ChangeDaySectionProps) {
   const navigation = useStackNavigation();
   const { generateId } = useServices();
   const { colors } = useTheme();
   const applyChange = useDayChange(schedule);
   const [isShowingAll, setIsShowingAll] = useState(false);
-  const { nearbyTypes, allTypes } = useMemo(
-    () => listShiftTypeChoices(schedule.rotations, date),
-    [schedule.rotations, date],
-  );
-  const shownTypes = isShowingAll || nearbyTypes.length === 0 ? allTypes : nearbyTypes;
+  const { rotations } = schedule;
+  const nearbyTypes = useMemo(() => listNearbyShiftTypes(rotations, date), [rotations, date]);
+  const allTypes = useMemo(() => listShiftTypes(rotations), [rotations]);
+  const shownTypes = isShowingAll ? allTypes : nearbyTypes;
   const params = { profileId: schedule.profile.id, date };
   const swatch = { text: colors.accent, tint: colors.surface };
   const segmentCount = day.shiftType.length;
-  const hasRotation = hasRepeatingShifts(schedule.rotations);
 
   const selectShiftType = (shiftType: ShiftType) =>
     applyChange(
@@ -59,7 +46,7 @@ export function ChangeDaySection({ schedule, date, day }: ChangeDaySectionProps)
   const revertDay = () =>
     applyChange(
       (stored) => revertDayToRotation(stored, date, generateId),
-      hasRotation ? 'Back on the rotation' : 'Day cleared',
+      day.hasRotation ? 'Back on the rotation' : 'Day cleared',
     );
 
   return (
@@ -91,12 +78,14 @@ export function ChangeDaySection({ schedule, date, day }: ChangeDaySectionProps)
               }
             />
           )}
-          <Chip
-            label="Swap"
-            icon={ArrowLeftRight}
-            swatch={swatch}
-            onPress={() => navigation.navigate('Swap', params)}
-          />
+          {!day.isUnknown && (
+            <Chip
+              label="Swap"
+              icon={ArrowLeftRight}
+              swatch={swatch}
+              onPress={() => navigation.navigate('Swap', params)}
+            />
+          )}
           <Chip
             label="Leave"
             icon={TreePalm}
@@ -105,7 +94,7 @@ export function ChangeDaySection({ schedule, date, day }: ChangeDaySectionProps)
           />
           {day.isChanged && (
             <Chip
-              label={hasRotation ? 'Back to rotation' : 'Clear this day'}
+              label={day.hasRotation ? 'Back to rotation' : 'Clear this day'}
               icon={Undo2}
               swatch={swatch}
               onPress={revertDay}

@@ -1,13 +1,15 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import { expandShifts } from '../../domain/shifts';
+import {
+  buildOneDayException,
+  buildPlannerData,
+  buildSchedule,
+  DAY_SHIFT,
+} from '../../testing/builders';
+import { readStoredLabels } from '../../testing/editorActions';
 import { openDayDetail } from '../../testing/openDayDetail';
 import { readHousehold } from '../../testing/readHousehold';
-
-async function readLabels(app, date) {
-  const [schedule] = (await app.readStoredData()).schedules;
-  return expandShifts(schedule, { from: date, to: date }).map(({ segment }) => segment.label);
-}
+import { pressButton, selectRadio } from '../../testing/userActions';
 
 test('names the profile, the cycle day and the zone', async () => {
   await openDayDetail(readHousehold(), 'Thursday 12 March');
@@ -48,16 +50,16 @@ test('shows the note of leave', async () => {
 test('takes a day off with one tap', async () => {
   const app = await openDayDetail(readHousehold(), 'Thursday 12 March');
 
-  await userEvent.press(screen.getByRole('radio', { name: 'Off' }));
+  await selectRadio('Off');
 
   await screen.findByText('Day off');
-  expect(await readLabels(app, '2026-03-12')).toEqual([]);
+  expect(await readStoredLabels(app, '2026-03-12', '2026-03-12')).toEqual(['Off']);
 });
 
 test('offers the shifts of a later rotation on request', async () => {
   await openDayDetail(readHousehold(), 'Thursday 12 March');
 
-  await userEvent.press(screen.getByRole('button', { name: 'More shifts' }));
+  await pressButton('More shifts');
 
   expect(screen.getByRole('radio', { name: 'Early, 06:00 to 14:00' })).toBeOnTheScreen();
 });
@@ -66,25 +68,25 @@ test('keeps the day and says so when the write fails', async () => {
   const app = await openDayDetail(readHousehold(), 'Thursday 12 March');
   app.failures.add('databaseWrite');
 
-  await userEvent.press(screen.getByRole('radio', { name: 'Off' }));
+  await selectRadio('Off');
 
   await waitFor(() => expect(app.toasts).toMatchObject([{ kind: 'error' }]));
-  expect(await readLabels(app, '2026-03-12')).toEqual(['Night']);
+  expect(await readStoredLabels(app, '2026-03-12', '2026-03-12')).toEqual(['Night']);
 });
 
 test('returns one day of leave to the rotation', async () => {
   const app = await openDayDetail(readHousehold(), 'Thursday 19 March');
 
-  await userEvent.press(screen.getByRole('button', { name: 'Back to rotation' }));
+  await pressButton('Back to rotation');
 
   await waitFor(() => expect(app.toasts).toHaveLength(1));
-  expect(await readLabels(app, '2026-03-19')).toEqual(['Day']);
+  expect(await readStoredLabels(app, '2026-03-19', '2026-03-19')).toEqual(['Day']);
 });
 
 test("asks before a change removes an exception's note", async () => {
   const app = await openDayDetail(readHousehold(), 'Tuesday 24 March');
 
-  await userEvent.press(screen.getByRole('button', { name: 'Back to rotation' }));
+  await pressButton('Back to rotation');
 
   expect((await app.findDialog()).message).toContain('Covering a colleague');
 });
@@ -98,7 +100,25 @@ test('groups the day by person with all profiles in view', async () => {
 test('asks whose note it is with all profiles in view', async () => {
   await openDayDetail(readHousehold(), 'Thursday 12 March', 'All');
 
-  await userEvent.press(screen.getByRole('button', { name: 'Add note' }));
+  await pressButton('Add note');
 
   expect(await screen.findByText('Whose note is it?')).toBeOnTheScreen();
+});
+
+describe('without a rotation', () => {
+  const data = buildPlannerData([
+    buildSchedule({ rotations: [buildOneDayException('2026-03-12', DAY_SHIFT)] }),
+  ]);
+
+  test('does not call an entered day changed', async () => {
+    await openDayDetail(data, 'Thursday 12 March');
+
+    expect(screen.getByText('A · London')).toBeOnTheScreen();
+  });
+
+  test('offers no swap on a day that is not entered', async () => {
+    await openDayDetail(data, 'Friday 13 March');
+
+    expect(screen.queryByRole('button', { name: 'Swap' })).toBeNull();
+  });
 });

@@ -21,10 +21,10 @@ import { ProfileDayCard } from './ProfileDayCard';
 
 /** "day 3 of 8 · London". */
 function describeDay({ timeZone }: Profile, date: LocalDate, day: ProfileDay): string {
-  const { cyclePosition: position, isChanged } = day;
+  const { cyclePosition: position, isChanged, hasRotation } = day;
   const lengthMin = getDurationMin(getDayInterval(date, timeZone));
   return [
-    isChanged && 'changed day',
+    isChanged && hasRotation && 'changed day',
     position && `day ${position.dayNumber} of ${position.cycleLength}`,
     getTimeZoneCity(timeZone),
     lengthMin !== MINUTES_PER_DAY && `clocks change, ${formatDuration(lengthMin)} day`,

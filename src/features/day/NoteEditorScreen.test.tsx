@@ -1,18 +1,19 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildNote, buildPlannerData, buildSchedule } from '../../testing/builders';
 import { openDayDetail } from '../../testing/openDayDetail';
+import { enterText, pressButton } from '../../testing/userActions';
 
 async function openEditor(buttonName, notes = []) {
   const data = buildPlannerData([buildSchedule({ notes })]);
   const app = await openDayDetail(data, 'Thursday 12 March');
-  await userEvent.press(screen.getByRole('button', { name: buttonName }));
+  await pressButton(buttonName);
   return app;
 }
 
 async function saveText(text) {
-  await fireEvent.changeText(screen.getByLabelText('Note'), text);
-  await userEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await enterText('Note', text);
+  await pressButton('Save');
 }
 
 async function readNotes(app) {
@@ -42,10 +43,20 @@ test('edits a note in place', async () => {
 test('deletes a note after confirmation', async () => {
   const app = await openEditor('Note, Old', [buildNote({ text: 'Old' })]);
 
-  await userEvent.press(screen.getByRole('button', { name: 'Delete note' }));
+  await pressButton('Delete note');
   await app.answerDialog('Delete');
 
   expect(await readNotes(app)).toEqual([]);
+});
+
+test('shows one confirmation for a double tap on Delete', async () => {
+  const app = await openEditor('Note, Old', [buildNote({ text: 'Old' })]);
+
+  await pressButton('Delete note');
+  await pressButton('Delete note');
+  await app.answerDialog('Cancel');
+
+  expect(app.getOpenDialog()).toBeNull();
 });
 
 test.each([
@@ -71,9 +82,9 @@ test('keeps the text when the write fails', async () => {
 
 test('asks before discarding typed text', async () => {
   const app = await openEditor('Add note');
-  await fireEvent.changeText(screen.getByLabelText('Note'), 'Bring keys');
+  await enterText('Note', 'Bring keys');
 
-  await userEvent.press(screen.getByRole('button', { name: 'Cancel' }));
+  await pressButton('Cancel');
 
   expect((await app.findDialog()).title).toBe('Discard changes?');
 });

@@ -1,8 +1,9 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 
+import { useConfirmation } from '../../components/useConfirmation';
 import { useEditorExit } from '../../components/useEditorExit';
-import { useSubmit } from '../../components/useSubmit';
+import { DELETE_FAILURE_TITLE, useSubmit } from '../../components/useSubmit';
 import { formatLongDate } from '../../domain/dateFormat';
 import { MAX_NOTE_LENGTH } from '../../domain/limits';
 import type { DayNote } from '../../domain/types';
@@ -23,7 +24,8 @@ function findTextError(note: DayNote): string | undefined {
 export function NoteEditorScreen({ navigation, route }: StackScreenProps<'NoteEditor'>) {
   const { profileId, date, noteId } = route.params;
   const schedule = useSchedule(profileId);
-  const { generateId, showDialog } = useServices();
+  const { generateId } = useServices();
+  const requestConfirmation = useConfirmation();
   const commands = useCommands();
   const { submit, isSubmitting } = useSubmit();
   const [initialNote] = useState<DayNote>(
@@ -49,13 +51,16 @@ export function NoteEditorScreen({ navigation, route }: StackScreenProps<'NoteEd
   }
 
   async function deleteNote() {
-    const actionId = await showDialog({
+    const isConfirmed = await requestConfirmation({
       title: 'Delete this note?',
       actions: [{ id: 'delete', label: 'Delete', isDestructive: true }],
     });
-    if (actionId === null) return;
-    if (await submit(() => commands.deleteNote(note), { successTitle: 'Note deleted' }))
-      exitEditor();
+    if (!isConfirmed) return;
+    const isDeleted = await submit(() => commands.deleteNote(note), {
+      successTitle: 'Note deleted',
+      failureTitle: DELETE_FAILURE_TITLE,
+    });
+    if (isDeleted) exitEditor();
   }
 
   return (

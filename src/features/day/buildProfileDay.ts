@@ -5,7 +5,9 @@ import {
   getCycleDay,
   getLastKnownDate,
   getRotationDay,
+  hasRepeatingShifts,
   isTemporaryException,
+  isUnknownDate,
 } from '../../domain/rotations';
 import { buildBusySpans, type TimelineSpan } from '../../domain/timeline';
 import { getDayInterval, getRangeInterval } from '../../domain/timeZones';
@@ -26,6 +28,8 @@ export interface ProfileDay {
   /** The note of that temporary exception. */
   changeNote: string | null;
   isUnknown: boolean;
+  /** False for a profile whose shifts are entered date by date. */
+  hasRotation: boolean;
 }
 
 function listEntries(busyIntervals: BusyInterval[], schedule: Schedule, date: LocalDate) {
@@ -51,7 +55,6 @@ export function buildProfileDay(schedule: Schedule, date: LocalDate): ProfileDay
   const busyIntervals = listBusyIntervals(schedule, bounds);
   const { rotation, segments } = getRotationDay(schedule.rotations, date);
   const isChanged = rotation !== null && isTemporaryException(rotation);
-  const lastKnownDate = getLastKnownDate(schedule.rotations);
 
   return {
     spans: buildBusySpans(busyIntervals, getDayInterval(date, timeZone)),
@@ -64,6 +67,7 @@ export function buildProfileDay(schedule: Schedule, date: LocalDate): ProfileDay
         : null,
     isChanged,
     changeNote: isChanged ? rotation.note : null,
-    isUnknown: lastKnownDate !== null && date > lastKnownDate,
+    isUnknown: isUnknownDate(date, getLastKnownDate(schedule.rotations)),
+    hasRotation: hasRepeatingShifts(schedule.rotations),
   };
 }

@@ -1,12 +1,17 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { buildRotation, DAY_OFF, DAY_SHIFT } from '../../testing/builders';
 import {
-  openDayChange,
-  pressButton,
-  readStoredRotations,
-  waitForToast,
-} from '../../testing/editorActions';
+  buildOneDayException,
+  buildPlannerData,
+  buildRotation,
+  buildSchedule,
+  buildSegment,
+  DAY_OFF,
+  DAY_SHIFT,
+} from '../../testing/builders';
+import { openDayChange, readStoredRotations, waitForToast } from '../../testing/editorActions';
+import { openDayDetail } from '../../testing/openDayDetail';
+import { pressButton, pressControl, selectRadio } from '../../testing/userActions';
 
 const BASE = buildRotation([DAY_SHIFT, DAY_SHIFT, DAY_OFF, DAY_OFF]);
 
@@ -28,7 +33,7 @@ test('stores other times as a one-day exception', async () => {
 
 test('stores a chosen colour', async () => {
   const app = await openOtherTimes();
-  await userEvent.press(screen.getByRole('radio', { name: 'Violet' }));
+  await selectRadio('Violet');
 
   await pressButton('Save');
   await waitForToast(app);
@@ -66,7 +71,7 @@ test('removes the chosen shift', async () => {
 test('shows the length of a shift over 24 hours', async () => {
   await openOtherTimes();
 
-  await userEvent.press(screen.getByRole('switch', { name: 'Longer than 24 hours' }));
+  await pressControl('switch', 'Longer than 24 hours');
 
   expect(screen.getByText('36 h')).toBeVisible();
 });
@@ -88,4 +93,24 @@ test('warns about an overlap with the next day', async () => {
   await app.setPickerValue('Starts', '22:00');
 
   expect(screen.getByText(/^This runs into the next day’s shift/)).toBeVisible();
+});
+
+test("asks before the rotation's own times remove an exception's note", async () => {
+  const shortDay = [buildSegment('07:00', '15:00', { label: 'Day' })];
+  const exception = { ...buildOneDayException('2026-03-14', shortDay), note: 'Dentist' };
+  const app = await openDayChange([BASE, exception], 'Saturday 14 March', 'Other times…');
+  await app.setPickerValue('Ends', '19:00');
+
+  await pressButton('Save');
+
+  expect((await app.findDialog()).message).toBe('This also removes “Dentist”.');
+});
+
+test("names the profile's zone when it is not the device's", async () => {
+  const schedule = buildSchedule({ profile: { timeZone: 'Asia/Tokyo' }, rotations: [BASE] });
+  await openDayDetail(buildPlannerData([schedule]), 'Saturday 14 March');
+
+  await pressButton('Other times…');
+
+  expect(screen.getByText(/Changes this date only · Tokyo/)).toBeVisible();
 });

@@ -4,15 +4,23 @@ import { appendSegment, hasNextDayOverlap } from '../../components/cycle/shiftFo
 import { ShiftTypeForm } from '../../components/cycle/ShiftTypeForm';
 import { useShiftForm } from '../../components/cycle/useShiftForm';
 import { useEditorExit } from '../../components/useEditorExit';
+import { useNoteRemovalConfirmation } from '../../components/useNoteRemovalConfirmation';
 import { useSubmit } from '../../components/useSubmit';
 import { formatShortDate } from '../../domain/dateFormat';
 import { addDays } from '../../domain/dates';
+import { assignShift } from '../../domain/exceptionEdits';
 import { MAX_SEGMENTS_PER_DAY } from '../../domain/limits';
 import { getRotationDay } from '../../domain/rotations';
 import { extractSegmentDefinition } from '../../domain/segments';
+import { formatTimeZoneLabel } from '../../domain/timeZoneNames';
 import type { LocalDate, Rotation, Schedule, ShiftType } from '../../domain/types';
 import type { StackScreenProps } from '../../navigation/routes';
-import { useCommands, useSchedule } from '../../store/plannerContext';
+import {
+  useCommands,
+  useDeviceTimeZone,
+  useSchedule,
+  useServices,
+} from '../../store/plannerContext';
 import { ModalHeader } from '../../ui/ModalHeader';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
@@ -23,7 +31,7 @@ function getShiftType(rotations: readonly Rotation[], date: LocalDate): ShiftTyp
   return getRotationDay(rotations, date).segments.map(extractSegmentDefinition);
 }
 
-function findOverlapNotice(previousDay: ShiftType, day: ShiftType, nextDay: ShiftType) {
+function findAdjacentDayOverlapNotice(previousDay: ShiftType, day: ShiftType, nextDay: ShiftType) {
   if (hasNextDayOverlap(day, nextDay)) {
     return 'This runs into the next day’s shift. The shared hours count once.';
   }
@@ -35,12 +43,15 @@ function findOverlapNotice(previousDay: ShiftType, day: ShiftType, nextDay: Shif
 function DayShiftEditor({ schedule, route, navigation }: ScreenProps & { schedule: Schedule }) {
   const { profileId, date, isAddingShift } = route.params;
   const { profile, rotations } = schedule;
-  const { assignShift } = useCommands();
+  const commands = useCommands();
+  const { generateId } = useServices();
+  const isInDeviceZone = useDeviceTimeZone() === profile.timeZone;
+  const confirmNoteRemoval = useNoteRemovalConfirmation(schedule);
   const { submit, isSubmitting } = useSubmit();
   const [initialShiftType] = useState(() => {
-    const current = getShiftType(rotations, date);
-    const isAppending = isAddingShift && current.length < MAX_SEGMENTS_PER_DAY;
-    return isAppending ? appendSegment(current) : current;
+    const storedShiftType = getShiftType(rotations, date);
+    const isAppending = isAddingShift && storedShiftType.length < MAX_SEGMENTS_PER_DAY;
+    return isAppending ? appendSegment(storedShiftType) : storedShiftType;
   });
   const { shiftType, setShiftType, hasChanges, validateShiftType } = useShiftForm(initialShiftType);
   const exitEditor = useEditorExit(hasChanges);
@@ -55,7 +66,9 @@ function DayShiftEditor({ schedule, route, navigation }: ScreenProps & { schedul
   async function saveDay() {
     const validShiftType = validateShiftType();
     if (!validShiftType) return;
-    const isSaved = await submit(() => assignShift(profileId, [date], validShiftType), {
+    if (!(await confirmNoteRemoval(assignShift(schedule, date, validShiftType, generateId))))
+      return;
+    const isSaved = await submit(() => commands.assignShift(profileId, [date], validShiftType), {
       successTitle: `${formatShortDate(date)} saved`,
     });
     if (isSaved) exitEditor();
@@ -74,10 +87,11 @@ function DayShiftEditor({ schedule, route, navigation }: ScreenProps & { schedul
     >
       <Text variant="caption" color="secondaryText" isCentered>
         {profile.name} · Changes this date only
+        {!isInDeviceZone && ` · ${formatTimeZoneLabel(profile.timeZone)}`}
       </Text>
       <ShiftTypeForm
         shiftType={shiftType}
-        notice={findOverlapNotice(previousDay, shiftType, nextDay)}
+        notice={findAdjacentDayOverlapNotice(previousDay, shiftType, nextDay)}
         onChange={setShiftType}
       />
     </Screen>

@@ -1,14 +1,14 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { Rotation } from '../../domain/types';
 import { buildRotation, DAY_OFF, DAY_SHIFT, NIGHT_SHIFT } from '../../testing/builders';
 import {
   openProfileSection,
-  pressButton,
   readStoredLabels,
   readStoredRotations,
   waitForToast,
 } from '../../testing/editorActions';
+import { enterText, pressButton, pressControl } from '../../testing/userActions';
 
 const BASE = buildRotation([DAY_SHIFT, DAY_SHIFT, DAY_OFF, DAY_OFF]);
 const NIGHTS = buildRotation([NIGHT_SHIFT, DAY_OFF], { effectiveFrom: '2026-05-04', note: 'Ward' });
@@ -63,7 +63,7 @@ test('names the date from which the schedule changes', async () => {
 
 test('resumes the earlier cycle after the last day', async () => {
   const app = await openNewException();
-  await userEvent.press(screen.getByRole('switch', { name: 'Ends on a date' }));
+  await pressControl('switch', 'Ends on a date');
   await app.setPickerValue('Last day', '2026-03-12');
   await pressButton(/^Day 3, /);
   await pressButton(/^Day 4, /);
@@ -77,7 +77,7 @@ test('resumes the earlier cycle after the last day', async () => {
 test('replaces the exception with the same first day after confirmation', async () => {
   const app = await openNewException([BASE, NIGHTS]);
   await app.setPickerValue('First day', '2026-05-04');
-  await fireEvent.changeText(screen.getByLabelText('Note'), 'Other ward');
+  await enterText('Note', 'Other ward');
 
   await pressButton('Save');
   await app.answerDialog('Replace');
@@ -110,7 +110,7 @@ test('returns to the list after a deletion', async () => {
 
 test('refuses a note of 501 characters beside its field', async () => {
   const app = await openNewException();
-  await fireEvent.changeText(screen.getByLabelText('Note'), 'x'.repeat(501));
+  await enterText('Note', 'x'.repeat(501));
 
   await pressButton('Save');
 

@@ -7,6 +7,7 @@ import { useEditorExit } from '../../components/useEditorExit';
 import { extractCycle, generatePreviewId, isSameCycle } from '../../domain/cycles';
 import { formatUnambiguousDate } from '../../domain/dateFormat';
 import { saveRotation } from '../../domain/exceptionEdits';
+import { listNearbyShiftTypes } from '../../domain/shiftTypes';
 import type { Schedule } from '../../domain/types';
 import { findRotationErrors } from '../../domain/validation/rotationValidator';
 import type { StackScreenProps } from '../../navigation/routes';
@@ -51,7 +52,9 @@ function ExceptionEditor({ schedule, route, navigation }: ScreenProps & { schedu
       ? extractCycle(storedException)
       : copyActiveCycle(rotations, initialException.effectiveFrom),
   );
-  const [state, dispatch] = useReducer(reduceCycle, draftCycle ?? uneditedCycle, createCycleState);
+  const [state, dispatch] = useReducer(reduceCycle, draftCycle ?? uneditedCycle, (cycle) =>
+    createCycleState(cycle, listNearbyShiftTypes(rotations, initialException.effectiveFrom)),
+  );
 
   const isCycleEdited = !isSameCycle(state, uneditedCycle);
   const exitEditor = useEditorExit(

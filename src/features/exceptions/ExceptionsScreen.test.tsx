@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { createDateRange, listDates } from '../../domain/dates';
 import { buildOneDayException, buildRotation, DAY_OFF, DAY_SHIFT } from '../../testing/builders';
-import { openProfileSection, pressButton, readStoredRotations } from '../../testing/editorActions';
+import { openProfileSection, readStoredRotations } from '../../testing/editorActions';
+import { pressButton } from '../../testing/userActions';
 
 const BASE = buildRotation([DAY_SHIFT, DAY_OFF]);
 const LEAVE = buildRotation([DAY_OFF], {

@@ -14,6 +14,7 @@ import { Button } from '../../ui/Button';
 import { ListCard } from '../../ui/Card';
 import { IconTile } from '../../ui/Icon';
 import { ModalHeader } from '../../ui/ModalHeader';
+import { Notice } from '../../ui/Notice';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { useTheme } from '../../ui/theme';
@@ -91,6 +92,7 @@ function LeaveEditor({ schedule, route, navigation }: ScreenProps & { schedule: 
               subtitle={preview.summary.nextShift}
             />
           </ListCard>
+          {preview.summary.notice !== null && <Notice message={preview.summary.notice} />}
           <SchedulePreview
             title={`${profile.name}, with this leave`}
             rotations={preview.rotations}

@@ -3,12 +3,12 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 
-import { DateTile, describeRotationDay } from '../../components/cycle/DateTile';
+import { DateTile, describeDateTile } from '../../components/cycle/DateTile';
 import { WEEK_GRID_CELL, WeekGrid } from '../../components/cycle/WeekGrid';
 import { formatMonth } from '../../domain/dateFormat';
 import { addMonths, getMonthGridRange, getYearMonth } from '../../domain/dates';
 import { MAX_DATE, MIN_DATE } from '../../domain/limits';
-import { listRotationDays } from '../../domain/rotations';
+import { listDatedShiftTypes } from '../../domain/scheduleDays';
 import type { LocalDate, Rotation } from '../../domain/types';
 import { useSettings } from '../../store/plannerContext';
 import { RADII } from '../../theme/metrics';
@@ -37,7 +37,7 @@ export function SwapDatePicker({
   const [month, setMonth] = useState(getYearMonth(firstDate));
   useAnnouncement(formatMonth(month));
   const days = useMemo(
-    () => listRotationDays(rotations, getMonthGridRange(month, weekStart)),
+    () => listDatedShiftTypes(rotations, getMonthGridRange(month, weekStart)),
     [rotations, month, weekStart],
   );
 
@@ -66,7 +66,7 @@ export function SwapDatePicker({
             <Touchable
               key={day.date}
               role="radio"
-              aria-label={describeRotationDay(day, hour24)}
+              aria-label={describeDateTile(day, hour24)}
               aria-checked={day.date === secondDate}
               onPress={() => onSelect(day.date)}
               style={WEEK_GRID_CELL}

@@ -43,7 +43,7 @@ function ShiftBlock({ shiftType }: { shiftType: ShiftType | null }) {
 
 interface SwapDayRowProps {
   title: string;
-  /** Null until the other day is picked. */
+  /** Null until the other day is picked, and for an unknown date. */
   before: ShiftType | null;
   after: ShiftType | null;
 }

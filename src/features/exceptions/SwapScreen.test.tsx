@@ -1,26 +1,22 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { buildRotation, DAY_OFF, DAY_SHIFT } from '../../testing/builders';
+import { buildOneDayException, buildRotation, DAY_OFF, DAY_SHIFT } from '../../testing/builders';
 import {
   openDayChange,
-  pressButton,
   readStoredLabels,
   readStoredRotations,
   waitForToast,
 } from '../../testing/editorActions';
+import { pressButton, selectRadio } from '../../testing/userActions';
 
 const BASE = buildRotation([DAY_SHIFT, DAY_SHIFT, DAY_OFF, DAY_OFF]);
 
 const openSwap = () => openDayChange([BASE], 'Saturday 14 March', 'Swap');
 
-async function selectDate(name: RegExp) {
-  await userEvent.press(screen.getByRole('radio', { name }));
-}
-
 test('shows both days before and after', async () => {
   await openSwap();
 
-  await selectDate(/^Monday 16 March/);
+  await selectRadio(/^Monday 16 March/);
 
   expect(
     screen.getByLabelText('Saturday 14 March. Now: Day, 07:00 to 19:00. After the swap: Off'),
@@ -32,7 +28,7 @@ test('shows both days before and after', async () => {
 
 test('exchanges the two days and no other', async () => {
   const app = await openSwap();
-  await selectDate(/^Monday 16 March/);
+  await selectRadio(/^Monday 16 March/);
 
   await pressButton('Save');
   await waitForToast(app);
@@ -44,7 +40,7 @@ test('exchanges the two days and no other', async () => {
 test('swaps with a day of another month', async () => {
   const app = await openSwap();
   await pressButton('Next month');
-  await selectDate(/^Wednesday 1 April/);
+  await selectRadio(/^Wednesday 1 April/);
 
   await pressButton('Save');
 
@@ -61,10 +57,28 @@ test('asks for the other day', async () => {
 
 test('refuses two days with the same shift', async () => {
   const app = await openSwap();
-  await selectDate(/^Sunday 15 March/);
+  await selectRadio(/^Sunday 15 March/);
 
   await pressButton('Save');
 
   expect(screen.getByRole('alert')).toHaveTextContent(/^Both days have the same shift/);
   expect(await readStoredRotations(app)).toHaveLength(1);
+});
+
+test("asks before the swap removes an exception's note", async () => {
+  const cover = { ...buildOneDayException('2026-03-16', DAY_SHIFT), note: 'Cover' };
+  const app = await openDayChange([BASE, cover], 'Monday 16 March', 'Swap');
+  await selectRadio(/^Tuesday 17 March/);
+
+  await pressButton('Save');
+
+  expect((await app.findDialog()).message).toBe('This also removes “Cover”.');
+});
+
+test('refuses a day that is not entered yet', async () => {
+  await openDayChange([buildOneDayException('2026-03-14', DAY_SHIFT)], 'Saturday 14 March', 'Swap');
+
+  await selectRadio('Monday 16 March, Not entered');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/^Nothing is entered for that day/);
 });

@@ -2,7 +2,12 @@ import { applyCycle, createBlankCycle, extractCycle } from '../../domain/cycles'
 import { addDays, countDaysBetween, getEarlierDate } from '../../domain/dates';
 import { createDaysOffException } from '../../domain/exceptionEdits';
 import { MAX_DATE } from '../../domain/limits';
-import { getRotationDay, isException } from '../../domain/rotations';
+import {
+  getRotationDay,
+  isException,
+  isOneDayException,
+  isTemporaryException,
+} from '../../domain/rotations';
 import type {
   Cycle,
   IdGenerator,
@@ -56,9 +61,18 @@ export function applyExceptionFields(
   return { ...exception, effectiveFrom, effectiveUntil, note: note.trim() || null };
 }
 
-/** Returns the cycle and anchor of the rotation active on `date`, or a blank week without one. */
+/** False for leave and one-day changes, whose cycle is a single repeated day. */
+function hasCopyableCycle(rotation: Rotation): boolean {
+  if (!isTemporaryException(rotation)) return true;
+  return rotation.segments.length > 0 && !isOneDayException(rotation);
+}
+
+/**
+ * Returns the cycle and anchor of the rotation that is active on `date` under any leave or one-day
+ * change, or a blank week without one.
+ */
 export function copyActiveCycle(rotations: readonly Rotation[], date: LocalDate): Cycle {
-  const { rotation } = getRotationDay(rotations, date);
+  const { rotation } = getRotationDay(rotations.filter(hasCopyableCycle), date);
   return rotation ? extractCycle(rotation) : createBlankCycle(date);
 }
 

@@ -1,15 +1,16 @@
 import { removeById } from '../../domain/collections';
-import { formatUnambiguousDate } from '../../domain/dateFormat';
-import { addDays, countDaysBetween } from '../../domain/dates';
+import { formatDateRange, formatUnambiguousDate } from '../../domain/dateFormat';
+import { addDays, countDaysBetween, getYear } from '../../domain/dates';
 import { getEffectiveRange, saveRotation } from '../../domain/exceptionEdits';
+import { getLastKnownDate } from '../../domain/rotations';
 import { getSegmentLabel } from '../../domain/segments';
 import { expandShifts, findFirstShift } from '../../domain/shifts';
 import { formatCount } from '../../domain/textFormat';
 import { formatTime } from '../../domain/timeFormat';
-import type { Schedule, TemporaryException } from '../../domain/types';
+import type { LocalDate, Schedule, TemporaryException } from '../../domain/types';
 import type { FormatOptions } from './saveConfirmation';
 
-/** Counting the shifts of a longer range would delay each keystroke. */
+/** Counting the shifts of a longer range would block the screen. */
 const MAX_COUNTED_DAYS = 366;
 
 interface LeaveSummary {
@@ -17,6 +18,16 @@ interface LeaveSummary {
   length: string;
   /** "Back on Thu 19 Mar: Night, 18:00". */
   nextShift: string;
+  /** Set when the leave turns unknown dates before it into days off. */
+  notice: string | null;
+}
+
+function findUnknownDatesNotice(schedule: Schedule, leave: TemporaryException, today: LocalDate) {
+  const lastKnownDate = getLastKnownDate(schedule.rotations);
+  if (lastKnownDate === null) return null;
+  const range = { from: addDays(lastKnownDate, 1), to: addDays(leave.effectiveFrom, -1) };
+  if (range.from > range.to) return null;
+  return `Nothing is entered for ${formatDateRange(range, getYear(today))}. With this leave, that time counts as free until you paint its shifts.`;
 }
 
 export function summarizeLeave(
@@ -38,5 +49,6 @@ export function summarizeLeave(
     nextShift: shift
       ? `Back on ${formatUnambiguousDate(shift.date, today)}: ${getSegmentLabel(shift.segment)}, ${formatTime(shift.segment.start, hour24)}`
       : 'No shift is entered after it',
+    notice: findUnknownDatesNotice(schedule, leave, today),
   };
 }

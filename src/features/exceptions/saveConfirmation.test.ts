@@ -28,7 +28,24 @@ describe('a temporary exception', () => {
   });
 
   test('needs no confirmation about its own stored version', () => {
-    expect(buildSaveConfirmation([BASE, leave], { ...leave, note: 'Spain' }, OPTIONS)).toBeNull();
+    const shortenedLeave = { ...leave, effectiveUntil: '2026-03-20' };
+
+    expect(buildSaveConfirmation([BASE, leave], shortenedLeave, OPTIONS)).toBeNull();
+  });
+
+  test('needs no confirmation when only its note changes', () => {
+    const rotations = [BASE, leave, buildOneDayException('2026-03-18', NIGHT_SHIFT)];
+
+    expect(buildSaveConfirmation(rotations, { ...leave, note: 'Spain' }, OPTIONS)).toBeNull();
+  });
+
+  test('names the exception onto whose dates it is moved', () => {
+    const course = buildDaysOff('2026-04-06', '2026-04-08', 'Course');
+    const movedLeave = { ...leave, effectiveFrom: '2026-04-06', effectiveUntil: '2026-04-08' };
+
+    expect(buildSaveConfirmation([BASE, leave, course], movedLeave, OPTIONS)?.message).toBe(
+      'This replaces:\n• 6–8 Apr: 3 days off, “Course”',
+    );
   });
 
   test('names the date, shift and note of a day that it replaces', () => {

@@ -1,5 +1,9 @@
 import { formatUnambiguousDate } from '../../domain/dateFormat';
-import { findOverriddenExceptions, findRotationWithSamePeriod } from '../../domain/exceptionEdits';
+import {
+  findOverriddenExceptions,
+  findRotationWithSamePeriod,
+  isNoteOnlyEdit,
+} from '../../domain/exceptionEdits';
 import { formatExceptionContent, formatExceptionPeriod } from '../../domain/exceptionSummary';
 import {
   compareByEffectiveFrom,
@@ -58,6 +62,7 @@ export function buildSaveConfirmation(
   exception: RotationException,
   options: FormatOptions,
 ): Dialog<'save'> | null {
+  if (isNoteOnlyEdit(rotations, exception)) return null;
   if (isTemporaryException(exception)) {
     const overridden = findOverriddenExceptions(rotations, exception);
     if (overridden.length === 0) return null;

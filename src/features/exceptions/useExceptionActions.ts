@@ -1,33 +1,21 @@
-import { useCallback, useRef } from 'react';
+import { useCallback } from 'react';
 
+import { useConfirmation } from '../../components/useConfirmation';
 import { DELETE_FAILURE_TITLE, useSubmit } from '../../components/useSubmit';
 import { isLeave } from '../../domain/exceptionSummary';
 import type { RotationException, Schedule } from '../../domain/types';
 import { findRotationErrors } from '../../domain/validation/rotationValidator';
-import type { Dialog } from '../../platform/services';
 import { useCommands, useServices, useSettings, useTodayInZone } from '../../store/plannerContext';
 import { buildSaveConfirmation, describeException } from './saveConfirmation';
 
 /** Both actions ask first where needed, and resolve to true once the change is stored. */
 export function useExceptionActions({ profile, rotations }: Schedule) {
-  const { showDialog, showToast } = useServices();
+  const { showToast } = useServices();
   const commands = useCommands();
   const { hour24 } = useSettings();
   const today = useTodayInZone(profile.timeZone);
   const { submit, isSubmitting } = useSubmit();
-  // A double tap would otherwise queue a second native dialog.
-  const isAskingRef = useRef(false);
-
-  const askQuestion = useCallback(
-    async (dialog: Dialog<string>): Promise<boolean> => {
-      if (isAskingRef.current) return false;
-      isAskingRef.current = true;
-      const actionId = await showDialog(dialog);
-      isAskingRef.current = false;
-      return actionId !== null;
-    },
-    [showDialog],
-  );
+  const requestConfirmation = useConfirmation();
 
   async function saveException(exception: RotationException, successTitle: string) {
     const [errorMessage] = Object.values(findRotationErrors(exception));
@@ -37,14 +25,14 @@ export function useExceptionActions({ profile, rotations }: Schedule) {
       return false;
     }
     const confirmation = buildSaveConfirmation(rotations, exception, { today, hour24 });
-    if (confirmation && !(await askQuestion(confirmation))) return false;
+    if (confirmation && !(await requestConfirmation(confirmation))) return false;
     return submit(() => commands.saveRotation(exception), { successTitle });
   }
 
   const deleteException = useCallback(
     async (exception: RotationException) => {
       const noun = isLeave(exception) ? 'Leave' : 'Exception';
-      const isConfirmed = await askQuestion({
+      const isConfirmed = await requestConfirmation({
         title: `Delete this ${noun.toLowerCase()}?`,
         message: `${describeException(exception, { today, hour24 })}\n\nIts days go back to what they were without it.`,
         actions: [{ id: 'delete', label: 'Delete', isDestructive: true }],
@@ -55,7 +43,7 @@ export function useExceptionActions({ profile, rotations }: Schedule) {
         failureTitle: DELETE_FAILURE_TITLE,
       });
     },
-    [askQuestion, commands, submit, today, hour24],
+    [requestConfirmation, commands, submit, today, hour24],
   );
 
   return { saveException, deleteException, isSubmitting };

@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import {
   buildNote,
@@ -12,22 +12,19 @@ import { extractHtmlText } from '../../testing/extractHtmlText';
 import { parseIcsEvents } from '../../testing/parseIcsEvents';
 import { readHousehold } from '../../testing/readHousehold';
 import { renderApp, type RenderAppOptions } from '../../testing/renderApp';
+import { pressControl } from '../../testing/userActions';
 
 type App = Awaited<ReturnType<typeof renderApp>>;
 
-async function press(role: 'button' | 'radio' | 'switch' | 'tab', name: string | RegExp) {
-  await userEvent.press(await screen.findByRole(role, { name }));
-}
-
 async function openFromSettings(options: RenderAppOptions = {}): Promise<App> {
   const app = await renderApp({ data: readHousehold(), ...options });
-  await press('tab', 'Settings');
-  await press('button', /^Export a month/);
+  await pressControl('tab', 'Settings');
+  await pressControl('button', /^Export a month/);
   return app;
 }
 
 async function generateFile(app: App) {
-  await press('button', 'Generate and share');
+  await pressControl('button', 'Generate and share');
   await waitFor(() => expect(app.sharedFiles).toHaveLength(1));
   return app.sharedFiles[0];
 }
@@ -41,20 +38,20 @@ describe('opening', () => {
 
   test('from Calendar selects the month and the profile in view', async () => {
     await renderApp({ data: readHousehold() });
-    await press('radio', 'Partner');
-    await press('button', 'Next month');
+    await pressControl('radio', 'Partner');
+    await pressControl('button', 'Next month');
 
-    await press('button', 'Export');
+    await pressControl('button', 'Export');
 
     expect(screen.getByText('Shifts 2026-04 Partner.pdf')).toBeOnTheScreen();
   });
 
   test('again turns "Include private notes" off', async () => {
     await openFromSettings();
-    await press('switch', 'Include private notes');
-    await press('button', 'Close');
+    await pressControl('switch', 'Include private notes');
+    await pressControl('button', 'Close');
 
-    await press('button', /^Export a month/);
+    await pressControl('button', /^Export a month/);
 
     expect(screen.getByRole('switch', { name: 'Include private notes' })).not.toBeChecked();
   });
@@ -62,8 +59,8 @@ describe('opening', () => {
 
 test('exports the month that is picked', async () => {
   const app = await openFromSettings();
-  await press('button', 'Month, March 2026');
-  await press('radio', 'July 2026');
+  await pressControl('button', 'Month, March 2026');
+  await pressControl('radio', 'July 2026');
 
   const file = await generateFile(app);
 
@@ -90,7 +87,7 @@ test('counts the days of the month that are not entered', async () => {
 test('counts the private items once they are included', async () => {
   await openFromSettings();
 
-  await press('switch', 'Include private notes');
+  await pressControl('switch', 'Include private notes');
 
   expect(screen.getByText(/^13 shifts, 6 commitments and 1 day note\./)).toBeOnTheScreen();
 });
@@ -112,7 +109,7 @@ test('prints with the week start and the clock of the settings', async () => {
 describe.each(['Monthly PDF', 'ICS file'])('%s', (format) => {
   test('holds no private marker in its name or content by default', async () => {
     const app = await openFromSettings({ data: buildPlannerData([buildMarkedSchedule()]) });
-    await press('radio', format);
+    await pressControl('radio', format);
 
     const file = await generateFile(app);
 
@@ -125,9 +122,9 @@ describe.each(['Monthly PDF', 'ICS file'])('%s', (format) => {
       buildMarkedSchedule({ name: 'Secret', isPrivate: true }),
     ];
     const app = await openFromSettings({ data: buildPlannerData(schedules) });
-    await press('radio', 'All profiles');
-    await press('radio', format);
-    await press('switch', 'Include private notes');
+    await pressControl('radio', 'All profiles');
+    await pressControl('radio', format);
+    await pressControl('switch', 'Include private notes');
 
     const file = await generateFile(app);
 
@@ -137,9 +134,9 @@ describe.each(['Monthly PDF', 'ICS file'])('%s', (format) => {
   test('is not shared when the write fails', async () => {
     const app = await openFromSettings();
     app.failures.add('fileWrite');
-    await press('radio', format);
+    await pressControl('radio', format);
 
-    await press('button', 'Generate and share');
+    await pressControl('button', 'Generate and share');
 
     await waitFor(() =>
       expect(app.toasts).toEqual([{ kind: 'error', title: 'Could not create file' }]),
@@ -154,14 +151,14 @@ describe('a private profile', () => {
   test('is named as left out of all profiles', async () => {
     await openFromSettings({ data: buildPlannerData([buildSchedule(), secret]) });
 
-    await press('radio', 'All profiles');
+    await pressControl('radio', 'All profiles');
 
     expect(screen.getByText(/always left out of All profiles: Secret\./)).toBeOnTheScreen();
   });
 
   test('is exported when it is picked by name', async () => {
     const app = await openFromSettings({ data: buildPlannerData([buildSchedule(), secret]) });
-    await press('radio', 'Secret');
+    await pressControl('radio', 'Secret');
 
     expect((await generateFile(app)).name).toBe('Shifts 2026-03 Secret.pdf');
   });
@@ -170,7 +167,7 @@ describe('a private profile', () => {
     const other = buildSchedule({ profile: { isPrivate: true } });
     await openFromSettings({ data: buildPlannerData([other, secret]) });
 
-    await press('radio', 'All profiles');
+    await pressControl('radio', 'All profiles');
 
     expect(screen.getByText(/^Every profile is private/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Generate and share' })).toBeDisabled();
@@ -181,19 +178,19 @@ describe('ICS', () => {
   test('says that importing again cannot remove events', async () => {
     await openFromSettings();
 
-    await press('radio', 'ICS file');
+    await pressControl('radio', 'ICS file');
 
     expect(screen.getByText(/updates its events, but cannot remove/)).toBeOnTheScreen();
   });
 
   test('adds the chosen lead time to the travel time of each shift', async () => {
     const app = await openFromSettings();
-    await press('radio', 'Partner');
-    await press('radio', 'ICS file');
-    await press('switch', 'Remind me before each shift');
-    await press('button', 'Before setting off, 30 min');
-    await press('radio', '1 h');
-    await press('button', 'Done');
+    await pressControl('radio', 'Partner');
+    await pressControl('radio', 'ICS file');
+    await pressControl('switch', 'Remind me before each shift');
+    await pressControl('button', 'Before setting off, 30 min');
+    await pressControl('radio', '1 h');
+    await pressControl('button', 'Done');
 
     const [event] = parseIcsEvents((await generateFile(app)).content);
 
@@ -203,7 +200,7 @@ describe('ICS', () => {
   test('gives a message and no file for a month with no event', async () => {
     await openFromSettings({ data: buildPlannerData([buildSchedule({ notes: [buildNote()] })]) });
 
-    await press('radio', 'ICS file');
+    await pressControl('radio', 'ICS file');
 
     expect(screen.getByText(/^Nothing to export in March 2026/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Generate and share' })).toBeDisabled();
@@ -218,8 +215,8 @@ test('shows progress and ignores a second press while the file is built', async 
   const writeFinished = new Promise<void>((resolve) => (finishWrite = resolve));
   files.writePdfFile = (...parameters) => writeFinished.then(() => writePdfFile(...parameters));
 
-  await press('button', 'Generate and share');
-  await press('button', 'Creating file…');
+  await pressControl('button', 'Generate and share');
+  await pressControl('button', 'Creating file…');
   finishWrite();
 
   await screen.findByRole('button', { name: 'Generate and share' });

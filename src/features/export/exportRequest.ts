@@ -2,7 +2,6 @@ import { match } from 'ts-pattern';
 
 import { formatMonth } from '../../domain/dateFormat';
 import { formatCount, formatList } from '../../domain/textFormat';
-import { calculateTotals } from '../../domain/totals';
 import type { Schedule, Settings, YearMonth } from '../../domain/types';
 import { createMonthFileName } from '../../export/fileNames';
 import { countMonthItems, type MonthContent } from '../../export/monthContent';
@@ -38,7 +37,7 @@ export function getExportFileName(schedules: readonly Schedule[], request: Expor
 
 /** An ICS file cannot tell a date that is not entered from a day off, so the screen does. */
 function describeUnknownDays({ profile, days }: MonthContent): string[] {
-  const { unknownDayCount } = calculateTotals(days);
+  const unknownDayCount = days.filter(({ status }) => status === 'unknown').length;
   if (unknownDayCount === 0) return [];
   return [`${formatCount(unknownDayCount, 'day')} not entered for ${profile.name}.`];
 }

@@ -1,12 +1,8 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import {
-  enterText,
-  openProfileEditor,
-  openProfiles,
-  pressButton,
-} from '../../testing/editorActions';
+import { openProfileEditor, openProfiles } from '../../testing/editorActions';
 import { readHousehold } from '../../testing/readHousehold';
+import { enterText, pressButton } from '../../testing/userActions';
 
 const household = readHousehold();
 

@@ -1,8 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildPlannerData, buildSchedule } from '../../testing/builders';
-import { openProfiles, pressButton } from '../../testing/editorActions';
+import { openProfiles } from '../../testing/editorActions';
 import { readHousehold } from '../../testing/readHousehold';
+import { pressButton } from '../../testing/userActions';
 
 const getCard = (name) => screen.getByRole('button', { name: new RegExp(`^${name}, `) });
 const performAction = (name, actionName) =>

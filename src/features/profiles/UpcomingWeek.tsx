@@ -3,16 +3,16 @@ import { View } from 'react-native';
 import { getShiftGlyph } from '../../components/ShiftIcon';
 import { formatShortWeekday, getWeekdayName } from '../../domain/dateFormat';
 import { getWeekday } from '../../domain/dates';
+import type { DatedShiftType } from '../../domain/scheduleDays';
 import { getSegmentPaletteName } from '../../domain/segments';
 import { getShiftTypeLabel } from '../../domain/shiftTypes';
 import { RADII } from '../../theme/metrics';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { createStylesHook, useTheme } from '../../ui/theme';
-import type { UpcomingDay } from './buildProfileSummary';
 
 /** "Thursday Night, Friday Off", for screen readers. */
-export function describeUpcomingDays(days: readonly UpcomingDay[]): string {
+export function describeUpcomingDays(days: readonly DatedShiftType[]): string {
   return days
     .map(({ date, shiftType }) => {
       const label = shiftType ? getShiftTypeLabel(shiftType) : 'not entered';
@@ -21,7 +21,7 @@ export function describeUpcomingDays(days: readonly UpcomingDay[]): string {
     .join(', ');
 }
 
-function UpcomingDayCell({ date, shiftType }: UpcomingDay) {
+function UpcomingDayCell({ date, shiftType }: DatedShiftType) {
   const { colors, palette } = useTheme();
   const styles = useStyles();
   const segment = shiftType?.[0];
@@ -44,7 +44,7 @@ function UpcomingDayCell({ date, shiftType }: UpcomingDay) {
   );
 }
 
-export function UpcomingWeek({ days }: { days: readonly UpcomingDay[] }) {
+export function UpcomingWeek({ days }: { days: readonly DatedShiftType[] }) {
   const styles = useStyles();
   return (
     <View style={styles.week}>

@@ -1,24 +1,19 @@
 import { formatRelativeDate, formatUnambiguousDate } from '../../domain/dateFormat';
 import { createDateRange } from '../../domain/dates';
-import { getLastKnownDate, listRotationDays } from '../../domain/rotations';
+import { getLastKnownDate } from '../../domain/rotations';
+import { listDatedShiftTypes, type DatedShiftType } from '../../domain/scheduleDays';
 import { getSegmentLabel } from '../../domain/segments';
 import { findCurrentOrNextShift } from '../../domain/shifts';
 import { formatInstantTime, formatOffsetDifference } from '../../domain/timeFormat';
 import { getTimeZoneCity } from '../../domain/timeZoneNames';
 import { getLocalDate, getOffsetDifferenceMin } from '../../domain/timeZones';
-import type { LocalDate, Schedule, ShiftType } from '../../domain/types';
-
-export interface UpcomingDay {
-  date: LocalDate;
-  /** Null when nothing has been entered for the date, which is not the same as a day off. */
-  shiftType: ShiftType | null;
-}
+import type { Schedule } from '../../domain/types';
 
 export interface ProfileSummary {
   /** "Madrid · 1 h ahead". */
   timeZoneText: string;
   /** Seven days from today in the profile's zone. */
-  days: UpcomingDay[];
+  days: DatedShiftType[];
   shiftStatus: { label: string; text: string };
 }
 
@@ -64,15 +59,11 @@ export function buildProfileSummary(schedule: Schedule, context: SummaryContext)
     getOffsetDifferenceMin(nowUtc, timeZone, deviceTimeZone),
   );
   const city = getTimeZoneCity(timeZone);
-  const lastKnownDate = getLastKnownDate(schedule.rotations);
   const week = createDateRange(getLocalDate(nowUtc, timeZone), 7);
 
   return {
     timeZoneText: offsetText === null ? city : `${city} · ${offsetText}`,
-    days: listRotationDays(schedule.rotations, week).map(({ date, segments }) => ({
-      date,
-      shiftType: lastKnownDate !== null && date > lastKnownDate ? null : segments,
-    })),
+    days: listDatedShiftTypes(schedule.rotations, week),
     shiftStatus: buildShiftStatus(schedule, context),
   };
 }

@@ -3,8 +3,9 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { serializeProfileFile } from '../../backup/profileFile';
 import { serializeBackup } from '../../backup/serializeBackup';
 import { buildPlannerData } from '../../testing/builders';
-import { openProfiles, pressButton } from '../../testing/editorActions';
+import { openProfiles } from '../../testing/editorActions';
 import { readHousehold } from '../../testing/readHousehold';
+import { pressButton } from '../../testing/userActions';
 
 const household = readHousehold();
 const [me, partner, sister] = household.schedules;

@@ -4,6 +4,7 @@ import { CycleEditor } from '../../components/cycle/CycleEditor';
 import { createCycleState, reduceCycle } from '../../components/cycle/cycleReducer';
 import { PatternPicker } from '../../components/cycle/PatternPicker';
 import { SchedulePreview } from '../../components/cycle/SchedulePreview';
+import { useConfirmation } from '../../components/useConfirmation';
 import { useEditorExit } from '../../components/useEditorExit';
 import { useSubmit } from '../../components/useSubmit';
 import {
@@ -13,6 +14,7 @@ import {
   generatePreviewId,
   isSameCycle,
 } from '../../domain/cycles';
+import { listNearbyShiftTypes } from '../../domain/shiftTypes';
 import type { LocalDate, Profile, Rotation } from '../../domain/types';
 import { hasErrors } from '../../domain/validation/createValidator';
 import { findRotationErrors } from '../../domain/validation/rotationValidator';
@@ -45,7 +47,8 @@ function createBaseRotation(id: string, profileId: string, anchorDate: LocalDate
 
 export function RotationEditor({ profile, rotations, isStored }: RotationEditorProps) {
   const navigation = useStackNavigation();
-  const { generateId, showDialog } = useServices();
+  const { generateId } = useServices();
+  const requestConfirmation = useConfirmation();
   const commands = useCommands();
   const { submit, isSubmitting } = useSubmit();
   const today = useTodayInZone(profile.timeZone);
@@ -57,7 +60,9 @@ export function RotationEditor({ profile, rotations, isStored }: RotationEditorP
   const [initialCycle] = useState(() =>
     existingBase ? extractCycle(existingBase) : createBlankCycle(today),
   );
-  const [state, dispatch] = useReducer(reduceCycle, initialCycle, createCycleState);
+  const [state, dispatch] = useReducer(reduceCycle, initialCycle, (cycle) =>
+    createCycleState(cycle, listNearbyShiftTypes(rotations, today)),
+  );
   const [isChoosingFirstPattern, setIsChoosingFirstPattern] = useState(!existingBase);
 
   const hasChanges = !isSameCycle(state, initialCycle);
@@ -86,12 +91,12 @@ export function RotationEditor({ profile, rotations, isStored }: RotationEditorP
   }
 
   async function skipRotation() {
-    const actionId = await showDialog({
+    const isConfirmed = await requestConfirmation({
       title: 'No fixed rotation?',
       message: `${isStored ? 'Open' : 'Save the profile, open'} Calendar and tap the paintbrush. Pick a shift, then tap the days you work it.`,
       actions: [{ id: 'skip', label: 'Continue without one' }],
     });
-    if (actionId === 'skip') exitEditor();
+    if (isConfirmed) exitEditor();
   }
 
   // Part of this screen rather than a modal, which iOS would not present during the transition.
@@ -120,7 +125,7 @@ export function RotationEditor({ profile, rotations, isStored }: RotationEditorP
         />
       }
     >
-      {isStored && existingBase && (
+      {isStored && rotations.length > 0 && (
         <PastDatesNotice
           rotations={rotations}
           today={today}

@@ -1,6 +1,7 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import {
+  buildOneDayException,
   buildPlannerData,
   buildRotation,
   buildSchedule,
@@ -10,21 +11,17 @@ import {
 } from '../../testing/builders';
 import {
   openProfileSection,
-  pressButton,
   readStoredLabels,
   readStoredRotations,
   waitForToast,
 } from '../../testing/editorActions';
 import { renderApp } from '../../testing/renderApp';
+import { enterText, pressButton, selectRadio } from '../../testing/userActions';
 
 const BASE = buildRotation([DAY_SHIFT, DAY_SHIFT, DAY_OFF, NIGHT_SHIFT]);
 
 const openStoredRotation = () => openProfileSection('Rotation', [BASE]);
 const getButton = (name: string | RegExp) => screen.getByRole('button', { name });
-
-async function selectRadio(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('radio', { name }));
-}
 
 describe('without a rotation', () => {
   test('aligns a pattern with the day tapped as today', async () => {
@@ -62,10 +59,26 @@ describe('without a rotation', () => {
   test('offers to build a cycle when the search finds nothing', async () => {
     await openProfileSection('Rotation', []);
 
-    await fireEvent.changeText(screen.getByLabelText('Search patterns'), 'night owl');
+    await enterText('Search patterns', 'night owl');
 
     expect(screen.getByText(/^No pattern has that name/)).toBeOnTheScreen();
     expect(getButton(/^Build my own/)).toBeOnTheScreen();
+  });
+
+  test('says that a first rotation also fills the past of a profile with entered days', async () => {
+    await openProfileSection('Rotation', [buildOneDayException('2026-03-10', DAY_SHIFT)]);
+
+    await pressButton(/^Build my own/);
+
+    expect(screen.getByText('Changes here apply to past dates too.')).toBeVisible();
+  });
+
+  test('offers the shifts of the entered days for a blank cycle', async () => {
+    await openProfileSection('Rotation', [buildOneDayException('2026-03-10', NIGHT_SHIFT)]);
+
+    await pressButton(/^Build my own/);
+
+    expect(screen.getByRole('radio', { name: /^Night, 19:00/ })).toBeChecked();
   });
 
   test('stores nothing for someone with no fixed rotation', async () => {
@@ -159,7 +172,7 @@ describe('the days of the cycle', () => {
   test('the shift form asks before it discards an edit', async () => {
     const app = await openStoredRotation();
     await pressButton('New shift');
-    await fireEvent.changeText(screen.getByLabelText('Shift name'), 'Clinic');
+    await enterText('Shift name', 'Clinic');
 
     await userEvent.press(screen.getAllByRole('button', { name: 'Cancel' }).at(-1)!);
     await app.answerDialog('Keep editing');
