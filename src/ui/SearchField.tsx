@@ -5,7 +5,8 @@ import { TextInput, View } from 'react-native';
 import { MIN_TOUCH_SIZE, RADII, TEXT_VARIANTS } from '../theme/metrics';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
-import { createStylesHook, useTheme } from './theme';
+import { createStylesHook } from './theme';
+import { useTextInputColors } from './useTextInputColors';
 
 interface SearchFieldProps {
   /** Also the placeholder. */
@@ -15,7 +16,7 @@ interface SearchFieldProps {
 }
 
 export function SearchField({ label, value, onChangeText }: SearchFieldProps) {
-  const { colors, scheme } = useTheme();
+  const inputColors = useTextInputColors();
   const styles = useStyles();
   return (
     <View style={styles.field}>
@@ -24,9 +25,7 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps) {
         role="searchbox"
         aria-label={label}
         placeholder={label}
-        placeholderTextColor={colors.secondaryText}
-        selectionColor={colors.accent}
-        keyboardAppearance={scheme}
+        {...inputColors}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"

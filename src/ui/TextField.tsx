@@ -4,6 +4,7 @@ import { MIN_TOUCH_SIZE, TEXT_VARIANTS } from '../theme/metrics';
 import { FieldError } from './FieldError';
 import { Text } from './Text';
 import { useTheme } from './theme';
+import { useTextInputColors } from './useTextInputColors';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style' | 'maxLength'> {
   label: string;
@@ -18,7 +19,8 @@ const COUNTER_THRESHOLD_RATIO = 0.8;
 
 /** Sits inside a card, which supplies the horizontal padding. */
 export function TextField({ label, isProminent, lengthLimit, error, ...props }: TextFieldProps) {
-  const { colors, scheme } = useTheme();
+  const { colors } = useTheme();
+  const inputColors = useTextInputColors();
   const length = [...(props.value ?? '')].length;
   const hasCounter = lengthLimit !== undefined && length >= lengthLimit * COUNTER_THRESHOLD_RATIO;
 
@@ -37,9 +39,7 @@ export function TextField({ label, isProminent, lengthLimit, error, ...props }: 
       )}
       <TextInput
         aria-label={label}
-        placeholderTextColor={colors.secondaryText}
-        selectionColor={colors.accent}
-        keyboardAppearance={scheme}
+        {...inputColors}
         maxFontSizeMultiplier={2}
         returnKeyType={props.multiline ? 'default' : 'done'}
         {...props}
