@@ -27,13 +27,16 @@ interface SheetProps {
 
 const ANIMATION = { duration: 220 };
 
+/** Hidden from screen readers, which would activate it with a tap at its centre, on the sheet. */
 function SheetBackdrop(props: BottomSheetBackdropProps) {
   return (
     <BottomSheetBackdrop
       {...props}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
-      accessibilityLabel="Dismiss"
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
     />
   );
 }
@@ -91,6 +94,7 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps) {
     >
       <BottomSheetScrollView>
         <View
+          collapsable={false}
           role="dialog"
           aria-modal
           aria-label={title}

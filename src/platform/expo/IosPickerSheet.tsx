@@ -57,7 +57,7 @@ export function IosPickerSheet(props: IosPickerSheetProps) {
 
   return (
     <Modal transparent animationType="fade" onRequestClose={onCancel}>
-      <View style={styles.backdrop} onAccessibilityEscape={onCancel}>
+      <View collapsable={false} style={styles.backdrop} onAccessibilityEscape={onCancel}>
         <Pressable accessible={false} style={styles.dismissArea} onPress={onCancel} />
         <View style={[styles.sheet, { backgroundColor: colors.surface, paddingBottom }]}>
           <View style={styles.header}>
