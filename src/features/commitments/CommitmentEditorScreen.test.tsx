@@ -154,3 +154,12 @@ test('says that an edit of a weekly commitment applies to every week', async () 
 
   expect(screen.getByText('Changes apply to every week, past ones too.')).toBeVisible();
 });
+
+test('stores and shows 15 January as the 15th on a device in America/Toronto', async () => {
+  const app = await openEditor({ timeZone: 'America/Toronto', now: '2026-01-10T12:00Z' });
+
+  await app.setPickerValue('Start date', '2026-01-15');
+
+  expect(await saveCommitment(app)).toMatchObject([{ start: '2026-01-15T10:00' }]);
+  expect(await screen.findByRole('button', { name: /^Dentist.*Thu 15 Jan/ })).toBeOnTheScreen();
+});
