@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import {
   buildPlannerData,
   buildRotation,
@@ -10,6 +8,7 @@ import {
 } from '../src/testing/builders';
 import { DEFAULT_NOW } from '../src/testing/defaultDevice';
 import { buildWidgetView } from '../src/widget/buildWidgetView';
+import { dragCardAbove } from './pages/profileCards';
 import { expect, test } from './support/fixtures';
 import type { PreviewApp } from './support/PreviewApp';
 
@@ -23,14 +22,6 @@ async function readWidgetLabel(app: PreviewApp): Promise<string> {
   return buildWidgetView(snapshot, Date.parse(DEFAULT_NOW), 'light').accessibilityLabel;
 }
 
-async function dragProfile(page: Page, name: string, targetName: string): Promise<void> {
-  const target = await page.getByTestId(`drag-handle-${targetName}`).boundingBox();
-  await page.getByTestId(`drag-handle-${name}`).hover();
-  await page.mouse.down();
-  await page.mouse.move(target.x + target.width / 2, target.y, { steps: 20 });
-  await page.mouse.up();
-}
-
 test("acceptance check 11: the widget shows B's today after B is moved to the top", async ({
   page,
   app,
@@ -40,7 +31,7 @@ test("acceptance check 11: the widget shows B's today after B is moved to the to
   await expect.poll(() => readWidgetLabel(app)).toContain('A, Thu 12, Day, 07:00 to 19:00');
   await page.getByRole('tab', { name: 'Profiles' }).click();
 
-  await dragProfile(page, 'B', 'A');
+  await dragCardAbove(page, 'B', 'A');
 
   await expect.poll(() => readWidgetLabel(app)).toContain('B, Thu 12, Night, 19:00 to 07:00');
 });
