@@ -1,8 +1,26 @@
 import type { Page } from '@playwright/test';
 
+import {
+  buildOneDayException,
+  buildPlannerData,
+  buildSchedule,
+  DAY_SHIFT,
+  NIGHT_SHIFT,
+} from '../../src/testing/builders';
 import { ProfileEditorPage } from '../pages/ProfileEditorPage';
 import { defineScreenState } from '../support/defineScreenState';
 import { expect } from '../support/fixtures';
+
+const NO_ROTATION_DATA = buildPlannerData([
+  buildSchedule({
+    profile: { name: 'Sam' },
+    rotations: [
+      buildOneDayException('2026-03-10', DAY_SHIFT),
+      buildOneDayException('2026-03-13', DAY_SHIFT),
+      buildOneDayException('2026-03-17', NIGHT_SHIFT),
+    ],
+  }),
+]);
 
 async function openExceptions(page: Page, profileName: string) {
   const profileEditor = new ProfileEditorPage(page);
@@ -58,6 +76,25 @@ defineScreenState('leave-date-error', {
     await openDayChange(page, 'Leave');
     await page.getByLabel('Last day').fill('2026-03-10');
     await expect(page.getByText('The last day cannot be before the first day')).toBeVisible();
+  },
+});
+
+defineScreenState('leave-after-unknown-days', {
+  data: NO_ROTATION_DATA,
+  async steps(page) {
+    await openDayChange(page, 'Leave');
+    await page.getByLabel('First day').fill('2026-04-06');
+    await page.getByLabel('Last day').fill('2026-04-10');
+    await expect(page.getByText(/^Nothing is entered for 18 Mar/)).toBeVisible();
+  },
+});
+
+defineScreenState('swap-unknown-day', {
+  data: NO_ROTATION_DATA,
+  async steps(page) {
+    await openDayChange(page, 'Swap');
+    await page.getByRole('radio', { name: 'Friday 20 March, Not entered' }).click();
+    await expect(page.getByText(/^Nothing is entered for that day/)).toBeVisible();
   },
 });
 

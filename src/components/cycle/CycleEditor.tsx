@@ -66,11 +66,14 @@ interface CycleEditorProps {
   state: CycleState;
   referenceDate: ReferenceDate;
   anchorDateError: string | undefined;
+  /** Hides the pattern, anchor and length, which mean nothing for a change to one date. */
+  isOneDayChange?: boolean;
   dispatch(action: CycleAction): void;
 }
 
 /** The fields that the rotation and exception editors share, as direct children of a `Screen`. */
-export function CycleEditor({ state, referenceDate, anchorDateError, dispatch }: CycleEditorProps) {
+export function CycleEditor(props: CycleEditorProps) {
+  const { state, referenceDate, anchorDateError, isOneDayChange, dispatch } = props;
   const { anchorDate, days, shiftTypes, selectedShiftType } = state;
   const confirmShiftRemoval = useShiftRemovalConfirmation(days);
   const [editTarget, setEditTarget] = useState<EditTarget | null>(null);
@@ -90,14 +93,20 @@ export function CycleEditor({ state, referenceDate, anchorDateError, dispatch }:
 
   return (
     <>
-      <CycleSettingsCard
-        cycle={state}
-        referenceDate={referenceDate}
-        anchorDateError={anchorDateError}
-        dispatch={dispatch}
-      />
+      {!isOneDayChange && (
+        <CycleSettingsCard
+          cycle={state}
+          referenceDate={referenceDate}
+          anchorDateError={anchorDateError}
+          dispatch={dispatch}
+        />
+      )}
       <Section
-        title="Pick a shift, then tap or drag across days"
+        title={
+          isOneDayChange
+            ? 'Pick a shift, then tap the day'
+            : 'Pick a shift, then tap or drag across days'
+        }
         footer={`The outlined day is ${referenceDate.label}.`}
       >
         <ShiftPalette

@@ -33,7 +33,7 @@ export function DateTile({ day: { date, shiftType }, dayOffColor }: DateTileProp
     : { text: colors.secondaryText, tint: colors[dayOffColor] };
 
   return (
-    <View style={[styles.tile, shiftType && { backgroundColor: tint }]}>
+    <View collapsable={false} style={[styles.tile, shiftType && { backgroundColor: tint }]}>
       <Text variant="grid" weight="medium" style={{ color: text }}>
         {formatShortWeekday(date)}
       </Text>

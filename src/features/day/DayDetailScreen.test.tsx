@@ -9,6 +9,7 @@ import {
 import { readStoredLabels } from '../../testing/editorActions';
 import { openDayDetail } from '../../testing/openDayDetail';
 import { readHousehold } from '../../testing/readHousehold';
+import { renderApp } from '../../testing/renderApp';
 import { pressButton, selectRadio } from '../../testing/userActions';
 
 test('names the profile, the cycle day and the zone', async () => {
@@ -103,6 +104,15 @@ test('asks whose note it is with all profiles in view', async () => {
   await pressButton('Add note');
 
   expect(await screen.findByText('Whose note is it?')).toBeOnTheScreen();
+});
+
+test('offers no change on a date before 1980', async () => {
+  await renderApp({ data: readHousehold(), now: '1980-01-02T10:00Z' });
+
+  await pressButton(/^Monday 31 December/);
+
+  expect(await screen.findByText('Only dates from 1980 to 2100 can be changed.')).toBeOnTheScreen();
+  expect(screen.queryByText('Change this day')).toBeNull();
 });
 
 describe('without a rotation', () => {

@@ -2,8 +2,9 @@ import { useMemo } from 'react';
 
 import { ProfileAvatar } from '../../components/ProfileAvatar';
 import { formatLongDate } from '../../domain/dateFormat';
-import { getYear } from '../../domain/dates';
+import { getYear, isDateInRange } from '../../domain/dates';
 import { getDurationMin } from '../../domain/intervals';
+import { MAX_DATE, MIN_DATE } from '../../domain/limits';
 import { capitalizeText } from '../../domain/textFormat';
 import { formatDuration } from '../../domain/timeFormat';
 import { MINUTES_PER_DAY } from '../../domain/times';
@@ -12,6 +13,7 @@ import { getDayInterval } from '../../domain/timeZones';
 import type { LocalDate, Profile } from '../../domain/types';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useSchedules, useToday } from '../../store/plannerContext';
+import { Notice } from '../../ui/Notice';
 import { Row } from '../../ui/Row';
 import { Sheet } from '../../ui/Sheet';
 import { AddEntryButtons } from './AddEntryButtons';
@@ -49,8 +51,10 @@ export function DayDetailScreen({ navigation, route }: StackScreenProps<'DayDeta
     [schedules, profileId, date],
   );
   const onlyGroup = groups.length === 1 ? groups[0] : undefined;
+  // The first and last month grids show a few dates outside the limits.
+  const isEditable = isDateInRange(date, { from: MIN_DATE, to: MAX_DATE });
   // With several profiles the list is long, so the buttons come before it.
-  const addButtons = (
+  const addButtons = isEditable && (
     <AddEntryButtons profiles={groups.map(({ profile }) => profile)} date={date} />
   );
 
@@ -83,10 +87,15 @@ export function DayDetailScreen({ navigation, route }: StackScreenProps<'DayDeta
           }
         />
       ))}
-      {onlyGroup && (
+      {onlyGroup && isEditable && (
         <ChangeDaySection schedule={onlyGroup.schedule} date={date} day={onlyGroup.day} />
       )}
       {onlyGroup && addButtons}
+      {!isEditable && (
+        <Notice
+          message={`Only dates from ${getYear(MIN_DATE)} to ${getYear(MAX_DATE)} can be changed.`}
+        />
+      )}
     </Sheet>
   );
 }

@@ -1,7 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import type { Rotation } from '../../domain/types';
-import { buildRotation, DAY_OFF, DAY_SHIFT, NIGHT_SHIFT } from '../../testing/builders';
+import {
+  buildOneDayException,
+  buildRotation,
+  DAY_OFF,
+  DAY_SHIFT,
+  NIGHT_SHIFT,
+} from '../../testing/builders';
 import {
   openProfileSection,
   readStoredLabels,
@@ -19,18 +25,24 @@ async function openNewException(rotations: Rotation[] = [BASE]) {
   return app;
 }
 
-test('copies the active cycle with its anchor and new segment ids', async () => {
+async function saveUneditedException() {
   const app = await openNewException();
-
   await pressButton('Save');
   await waitForToast(app);
+  return (await readStoredRotations(app))[1];
+}
 
-  const [, exception] = await readStoredRotations(app);
-  expect(exception).toMatchObject({
+test('copies the active cycle with its anchor', async () => {
+  expect(await saveUneditedException()).toMatchObject({
     anchorDate: '2026-03-02',
     cycleLength: 4,
     effectiveUntil: null,
   });
+});
+
+test('gives the copied segments new ids', async () => {
+  const exception = await saveUneditedException();
+
   const segmentIds = [...BASE.segments, ...exception.segments].map(({ id }) => id);
   expect(new Set(segmentIds).size).toBe(4);
 });
@@ -116,4 +128,13 @@ test('refuses a note of 501 characters beside its field', async () => {
 
   expect(screen.getByRole('alert')).toHaveTextContent(/500/);
   expect(await readStoredRotations(app)).toHaveLength(1);
+});
+
+test('shows no cycle settings or weekly hours for a change to one date', async () => {
+  await openProfileSection('Exceptions', [BASE, buildOneDayException('2026-03-16', NIGHT_SHIFT)]);
+
+  await pressButton(/^Mon 16 Mar/);
+
+  expect(screen.getByRole('heading', { name: 'Edit exception' })).toBeVisible();
+  expect(screen.queryByText(/^Repeats every$|a week on average$/)).toBeNull();
 });

@@ -7,6 +7,7 @@ import { useEditorExit } from '../../components/useEditorExit';
 import { extractCycle, generatePreviewId, isSameCycle } from '../../domain/cycles';
 import { formatUnambiguousDate } from '../../domain/dateFormat';
 import { saveRotation } from '../../domain/exceptionEdits';
+import { isOneDayException } from '../../domain/rotations';
 import { listNearbyShiftTypes } from '../../domain/shiftTypes';
 import type { Schedule } from '../../domain/types';
 import { findRotationErrors } from '../../domain/validation/rotationValidator';
@@ -82,6 +83,7 @@ function ExceptionEditor({ schedule, route, navigation }: ScreenProps & { schedu
   }
 
   const errors = findRotationErrors(draft);
+  const isOneDayChange = isOneDayException(draft) && draft.cycleLength === 1;
   return (
     <Screen
       header={
@@ -111,13 +113,14 @@ function ExceptionEditor({ schedule, route, navigation }: ScreenProps & { schedu
           label: fields.effectiveFrom === today ? 'today' : firstDayText,
         }}
         anchorDateError={errors.anchorDate}
+        isOneDayChange={isOneDayChange}
         dispatch={dispatch}
       />
       <SchedulePreview
         title={`14 days from ${firstDayText}`}
         rotations={saveRotation(schedule, draft).rotations}
         from={fields.effectiveFrom}
-        cycleDays={state.days}
+        cycleDays={isOneDayChange ? undefined : state.days}
       />
       <ExceptionNoteCard
         note={fields.note}

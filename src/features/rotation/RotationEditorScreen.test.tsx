@@ -124,17 +124,25 @@ describe('the days of the cycle', () => {
     expect(app.haptics).toEqual(['selection']);
   });
 
-  test('editing a shift changes all of its days and keeps their segment ids', async () => {
+  async function saveEditedDayShift() {
     const app = await openStoredRotation();
     await pressButton(/^Edit Day/);
     await app.setPickerValue('Starts', '08:00');
     await pressButton('Done');
-
     await pressButton('Save');
     await waitForToast(app);
+    return (await readStoredRotations(app))[0].segments;
+  }
 
-    const [{ segments }] = await readStoredRotations(app);
+  test('editing a shift changes all of its days', async () => {
+    const segments = await saveEditedDayShift();
+
     expect(segments.map(({ start }) => start)).toEqual(['08:00', '08:00', '19:00']);
+  });
+
+  test('editing a shift keeps its segment ids', async () => {
+    const segments = await saveEditedDayShift();
+
     expect(segments.map(({ id }) => id)).toEqual(BASE.segments.map(({ id }) => id));
   });
 
