@@ -5,7 +5,7 @@ import { MAX_DATE } from './limits';
 import { getDayInterval, getLocalDate } from './timeZones';
 import type { Schedule } from './types';
 
-export const SEARCH_DAY_COUNT = 366;
+const SEARCH_DAY_COUNT = 366;
 export const DEFAULT_MIN_MINUTES = 60;
 
 /**

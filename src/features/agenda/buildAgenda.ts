@@ -21,7 +21,7 @@ import type {
   ShiftSegment,
 } from '../../domain/types';
 
-export const AGENDA_DAY_COUNT = 60;
+const AGENDA_DAY_COUNT = 60;
 
 export type AgendaEntry = Interval & {
   /** The date that it is listed under, in the profile's zone. */
