@@ -36,6 +36,13 @@ export default defineConfig<ScreenStateOptions>({
       testMatch: '*.screenshots.ts',
       use: { stateAction: 'capture', deviceScaleFactor: 2 },
     },
+    {
+      name: 'bench',
+      testDir: 'bench/screens',
+      testMatch: '*.bench.ts',
+      timeout: 1_200_000,
+      use: { actionTimeout: 30_000 },
+    },
   ],
   webServer: previewUrl
     ? undefined
