@@ -33,6 +33,17 @@ body > div[style*='safe-area-inset-top'] {
   padding: 47px 0 34px !important;
 }
 
+/*
+ * A covered screen keeps its size on a phone. React Navigation hides it with `display: none` here,
+ * and a list that then measures zero-height rows renders all of them.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  content-visibility: hidden;
+  pointer-events: none !important;
+  opacity: 0;
+}
+
 [data-font-scaled] {
   font-size: var(--font-size) !important;
   line-height: var(--line-height) !important;

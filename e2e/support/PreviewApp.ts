@@ -36,6 +36,8 @@ export class PreviewApp {
     }
     await this.page.goto(`/?${query}`);
     await this.waitUntilLoaded();
+    // Any route turns off the browser's cache.
+    await this.page.unrouteAll();
   }
 
   /** Restarts the app on the stored data. */

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { TimelineSpan } from '../domain/timeline';
 import { mixColors } from '../theme/colorMath';
@@ -12,6 +12,7 @@ interface DayTimelineProps {
   shiftColor?: string;
   /** Without it the timeline is decorative. */
   accessibilityLabel?: string;
+  style?: StyleProp<ViewStyle>;
 }
 
 const DIMMED_OPACITY = 0.35;
@@ -36,7 +37,8 @@ export function getSpanColor(
 }
 
 /** One day from left to right. */
-export function DayTimeline({ spans, height, shiftColor, accessibilityLabel }: DayTimelineProps) {
+export function DayTimeline(props: DayTimelineProps) {
+  const { spans, height, shiftColor, accessibilityLabel, style } = props;
   const theme = useTheme();
   const borderRadius = Math.min(6, height / 2);
   const accessibilityProps =
@@ -47,7 +49,7 @@ export function DayTimeline({ spans, height, shiftColor, accessibilityLabel }: D
   return (
     <View
       {...accessibilityProps}
-      style={[styles.track, { height, borderRadius, backgroundColor: theme.colors.fill }]}
+      style={[styles.track, { height, borderRadius, backgroundColor: theme.colors.fill }, style]}
     >
       {spans.map((span, index) => (
         <View

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { getSegmentLabel, getSegmentPaletteName } from '../domain/segments';
 import { formatCompactTime } from '../domain/timeFormat';
@@ -17,6 +17,7 @@ interface ShiftBadgesProps {
   width: number;
   /** For a date outside the month in view. */
   isMuted?: boolean;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** The average advance of a semibold 11-point letter, in points. */
@@ -43,22 +44,32 @@ function BadgeLabel({
   const shownCount = isAbbreviated
     ? Math.max(1, Math.floor((width - ICON_SIZE - 6) / CHARACTER_WIDTH) - 1)
     : characters.length;
+  const text = (
+    <Text variant="grid" weight="bold" numberOfLines={1} style={[styles.labelText, { color }]}>
+      {characters.slice(0, shownCount).join('')}
+    </Text>
+  );
+  if (!isAbbreviated) return text;
   return (
     <View style={styles.label}>
-      {isAbbreviated && <Icon glyph={getShiftGlyph(segment)} size={ICON_SIZE} tintColor={color} />}
-      <Text variant="grid" weight="bold" numberOfLines={1} style={[styles.labelText, { color }]}>
-        {characters.slice(0, shownCount).join('')}
-      </Text>
+      <Icon glyph={getShiftGlyph(segment)} size={ICON_SIZE} tintColor={color} />
+      {text}
     </View>
   );
 }
 
 /** Fills a grid cell: label and start time for one segment, a start time each for a split shift. */
-export function ShiftBadges({ shiftType, hour24, width, isMuted = false }: ShiftBadgesProps) {
+export function ShiftBadges({
+  shiftType,
+  hour24,
+  width,
+  isMuted = false,
+  style,
+}: ShiftBadgesProps) {
   const { palette, scheme } = useTheme();
   const isSplit = shiftType.length > 1;
   return (
-    <View style={styles.badges}>
+    <View style={[styles.badges, style]}>
       {shiftType.map((segment, index) => {
         const swatch = palette[getSegmentPaletteName(segment)];
         const { text, tint } = isMuted ? createMutedSwatch(swatch, scheme) : swatch;

@@ -1,4 +1,5 @@
-import { splitIntoChunks } from '../domain/collections';
+import { sql } from 'kysely';
+
 import type { PlannerData, Schedule, Settings } from '../domain/types';
 import type { PlannerDatabase } from './database';
 import {
@@ -10,9 +11,6 @@ import {
 } from './rowChanges';
 import { convertToSqlBoolean } from './schema';
 
-/** With 13 columns at most, a batch stays far below SQLite's limit of 32,766 parameters. */
-const BATCH_ROW_COUNT = 500;
-
 const PARENT_FIRST_TABLE_NAMES: readonly ScheduleTableName[] = [
   'profiles',
   'rotations',
@@ -22,6 +20,24 @@ const PARENT_FIRST_TABLE_NAMES: readonly ScheduleTableName[] = [
 ];
 
 type ScheduleRow = ScheduleRows[ScheduleTableName][number];
+
+/**
+ * Binds all rows as one JSON value, because a driver converts each parameter separately and SQLite
+ * limits their number. The rows have the same keys, and are inserted in order.
+ */
+async function insertRows(
+  transaction: PlannerDatabase,
+  table: ScheduleTableName,
+  rows: readonly ScheduleRow[],
+): Promise<void> {
+  const [firstRow] = rows;
+  if (!firstRow) return;
+  const columnNames = Object.keys(firstRow);
+  await sql`
+    INSERT INTO ${sql.table(table)} (${sql.join(columnNames.map((name) => sql.id(name)))})
+    SELECT ${sql.join(columnNames.map((name) => sql`value ->> ${sql.lit(name)}`))}
+    FROM json_each(${JSON.stringify(rows)}) ORDER BY key`.execute(transaction);
+}
 
 async function writeSchedules(
   transaction: PlannerDatabase,
@@ -37,18 +53,16 @@ async function writeSchedules(
 
   // A new id is a plain INSERT, so a collision with another profile's row fails the transaction.
   for (const { table, updatedRows, insertedRows } of changes) {
-    for (const rows of splitIntoChunks(insertedRows, BATCH_ROW_COUNT)) {
-      await transaction.insertInto(table).values(rows).execute();
-    }
+    await insertRows(transaction, table, insertedRows);
     for (const { id, ...columns } of updatedRows) {
       await transaction.updateTable(table).set(columns).where('id', '=', id).execute();
     }
   }
   // Deletions come last, so that a cascade cannot reach a row that moved to another parent.
   for (const { table, deletedIds } of changes) {
-    for (const ids of splitIntoChunks(deletedIds, BATCH_ROW_COUNT)) {
-      await transaction.deleteFrom(table).where('id', 'in', ids).execute();
-    }
+    if (deletedIds.length === 0) continue;
+    const ids = sql<string>`(SELECT value FROM json_each(${JSON.stringify(deletedIds)}))`;
+    await transaction.deleteFrom(table).where('id', 'in', ids).execute();
   }
 }
 

@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, KeyboardAwareScrollView } from 'react-native-keyb
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SCREEN_MARGIN } from '../theme/metrics';
+import { DeferredContent } from './DeferredContent';
 import { createStylesHook } from './theme';
 
 interface ScreenProps {
@@ -40,23 +41,27 @@ export function Screen(props: ScreenProps) {
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       {header}
-      {isScrollable ? (
-        <KeyboardAwareScrollView
-          bottomOffset={KEYBOARD_OFFSET}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[
-            styles.content,
-            { paddingBottom: SCREEN_MARGIN + (footer ? 0 : bottomInset) },
-          ]}
-        >
-          {children}
-        </KeyboardAwareScrollView>
-      ) : (
-        fixedContent
-      )}
-      {footer ? (
-        <View style={[styles.footer, { paddingBottom: Math.max(10, bottomInset) }]}>{footer}</View>
-      ) : null}
+      <DeferredContent>
+        {isScrollable ? (
+          <KeyboardAwareScrollView
+            bottomOffset={KEYBOARD_OFFSET}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[
+              styles.content,
+              { paddingBottom: SCREEN_MARGIN + (footer ? 0 : bottomInset) },
+            ]}
+          >
+            {children}
+          </KeyboardAwareScrollView>
+        ) : (
+          fixedContent
+        )}
+        {footer ? (
+          <View style={[styles.footer, { paddingBottom: Math.max(10, bottomInset) }]}>
+            {footer}
+          </View>
+        ) : null}
+      </DeferredContent>
     </View>
   );
 }

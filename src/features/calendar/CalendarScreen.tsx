@@ -1,6 +1,6 @@
 import Paintbrush from 'lucide-react-native/icons/paintbrush';
 import Share from 'lucide-react-native/icons/share';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
@@ -38,9 +38,11 @@ function MonthView({ navigation, route }: TabScreenProps<'Calendar'>) {
   );
   const [pendingRoute, setPendingRoute] = useState<ProfileRoute | null>(null);
   const shownSchedules = useMemo(() => (schedule ? [schedule] : schedules), [schedule, schedules]);
-  const cells = useMonthGrid(shownSchedules, month);
+  // The title and the chips answer a tap at once, and quick taps skip the months in between.
+  const cells = useMonthGrid(useDeferredValue(shownSchedules), useDeferredValue(month));
   const { gesture, animatedStyle, isSwiping } = useMonthSwipe(month, setMonth);
   const profileId = schedule?.profile.id ?? null;
+  const gridProfileId = useDeferredValue(profileId);
   const hasShifts = schedule?.rotations.some(({ segments }) => segments.length > 0);
   const hasUnknownDay = cells.some(({ profileDays }) =>
     profileDays.some(({ status }) => status === 'unknown'),
@@ -48,9 +50,9 @@ function MonthView({ navigation, route }: TabScreenProps<'Calendar'>) {
 
   const openDay = useCallback(
     (date: LocalDate) => {
-      if (!isSwiping()) navigation.navigate('DayDetail', { profileId, date });
+      if (!isSwiping()) navigation.navigate('DayDetail', { profileId: gridProfileId, date });
     },
-    [navigation, profileId, isSwiping],
+    [navigation, gridProfileId, isSwiping],
   );
 
   function openProfileRoute(name: ProfileRoute, id: string | null) {

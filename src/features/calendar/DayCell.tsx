@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { View } from 'react-native';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import { DayTimeline } from '../../components/DayTimeline';
 import { ShiftBadges } from '../../components/ShiftBadges';
@@ -45,14 +46,13 @@ function CellContent({ cell, hour24, width }: Pick<DayCellProps, 'cell' | 'hour2
     return <ProfileRows days={profileDays} isMuted={!isInMonth} />;
   if (day.status === 'work') {
     return (
-      <View style={[styles.badges, day.isChanged && styles.changedBadges]}>
-        <ShiftBadges
-          shiftType={day.shiftType}
-          hour24={hour24}
-          width={width - 2 * (CELL_MARGIN + CELL_PADDING)}
-          isMuted={!isInMonth}
-        />
-      </View>
+      <ShiftBadges
+        shiftType={day.shiftType}
+        hour24={hour24}
+        width={width - 2 * (CELL_MARGIN + CELL_PADDING)}
+        isMuted={!isInMonth}
+        style={[styles.badges, day.isChanged && styles.changedBadges]}
+      />
     );
   }
   if (day.status === 'off' && !day.isChanged) return null;
@@ -100,9 +100,11 @@ function UnmemoizedDayCell({ cell, isToday, isSelected, hour24, width, onPress }
         <View style={styles.content}>
           <CellContent cell={cell} hour24={hour24} width={width} />
         </View>
-        <View style={[styles.timeline, (!isInMonth || isUnknown) && styles.mutedTimeline]}>
-          <DayTimeline spans={spans} height={4} />
-        </View>
+        <DayTimeline
+          spans={spans}
+          height={4}
+          style={[styles.timeline, (!isInMonth || isUnknown) && styles.mutedTimeline]}
+        />
       </View>
       {isInMonth && isUnknown && <View style={styles.unknownOutline} />}
       {(isToday || isSelected) && <View style={styles.ring} />}
@@ -111,8 +113,14 @@ function UnmemoizedDayCell({ cell, isToday, isSelected, hour24, width, onPress }
 }
 
 /** Every change rebuilds all cells, so `cell` is compared by value. */
-function arePropsEqual(previous: DayCellProps, next: DayCellProps): boolean {
-  return previous.onPress === next.onPress && JSON.stringify(previous) === JSON.stringify(next);
+function arePropsEqual(
+  { cell, ...props }: DayCellProps,
+  { cell: nextCell, ...nextProps }: DayCellProps,
+): boolean {
+  return (
+    shallow(props, nextProps) &&
+    (cell === nextCell || JSON.stringify(cell) === JSON.stringify(nextCell))
+  );
 }
 
 export const DayCell = memo(UnmemoizedDayCell, arePropsEqual);

@@ -2,7 +2,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Users from 'lucide-react-native/icons/users';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 
 import type { FreeWindow } from '../../domain/freeWindows';
 import { getLocalDate } from '../../domain/timeZones';
@@ -52,10 +52,12 @@ export function CompareView({ inputs }: { inputs: CompareInputs }) {
   const selectionError = findSelectionError(schedules.length);
   const rangeError = findRangeError(request);
   const isValid = selectionError === null && rangeError === null;
-  const comparison = useMemo(
+  const latestComparison = useMemo(
     () => (isValid ? buildComparison(schedules, request, timeZone) : null),
     [isValid, schedules, request, timeZone],
   );
+  // The filters answer a tap at once, and the days follow.
+  const comparison = useDeferredValue(latestComparison);
   const summary = comparison && summarizeWindows(comparison.windows, nowUtc);
 
   const header = (

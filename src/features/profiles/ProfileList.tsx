@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useDeferredValue, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
@@ -31,6 +32,8 @@ export function ProfileList({ schedules, children }: ProfileListProps) {
   const [failedMoveCount, setFailedMoveCount] = useState(0);
   const renderedSchedules = useDeferredValue(schedules, schedules.slice(0, INITIAL_CARD_COUNT));
   const profileCount = schedules.length;
+  // The grid's auto-scroll runs a callback on every frame, even without a drag.
+  const isFocused = useIsFocused();
 
   const moveProfile = useCallback(
     async (profileId: string, toIndex: number) => {
@@ -59,6 +62,7 @@ export function ProfileList({ schedules, children }: ProfileListProps) {
         renderItem={renderCard}
         rowGap={CARD_GAP}
         scrollableRef={scrollRef}
+        autoScrollEnabled={isFocused}
         customHandle
         dragActivationDelay={0}
         overDrag="vertical"
