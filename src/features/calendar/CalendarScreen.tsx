@@ -1,6 +1,6 @@
 import Paintbrush from 'lucide-react-native/icons/paintbrush';
 import Share from 'lucide-react-native/icons/share';
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
@@ -42,17 +42,21 @@ function MonthView({ navigation, route }: TabScreenProps<'Calendar'>) {
   const cells = useMonthGrid(useDeferredValue(shownSchedules), useDeferredValue(month));
   const { gesture, animatedStyle, isSwiping } = useMonthSwipe(month, setMonth);
   const profileId = schedule?.profile.id ?? null;
-  const gridProfileId = useDeferredValue(profileId);
   const hasShifts = schedule?.rotations.some(({ segments }) => segments.length > 0);
   const hasUnknownDay = cells.some(({ profileDays }) =>
     profileDays.some(({ status }) => status === 'unknown'),
   );
 
+  // A ref keeps the identity of `openDay`, so that a change of profile re-renders no cell early.
+  const profileIdRef = useRef(profileId);
+  useEffect(() => {
+    profileIdRef.current = profileId;
+  }, [profileId]);
   const openDay = useCallback(
     (date: LocalDate) => {
-      if (!isSwiping()) navigation.navigate('DayDetail', { profileId: gridProfileId, date });
+      if (!isSwiping()) navigation.navigate('DayDetail', { profileId: profileIdRef.current, date });
     },
-    [navigation, gridProfileId, isSwiping],
+    [navigation, isSwiping],
   );
 
   function openProfileRoute(name: ProfileRoute, id: string | null) {
