@@ -31,6 +31,7 @@ const test = appTest.extend<ScreenStateOptions>({ stateAction: ['scan', { option
 
 /** Waits until the DOM stops changing, or for the timeout if an animation never ends. */
 async function waitForStableDom(page: Page): Promise<void> {
+  await expect(page.getByLabel('Loading', { exact: true })).toHaveCount(0);
   await page.evaluate(
     ([stableDurationMs, timeoutMs]) =>
       new Promise<void>((resolve) => {

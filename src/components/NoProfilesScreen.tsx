@@ -49,7 +49,7 @@ export function NoProfilesScreen({ children }: { children?: ReactNode }) {
   const { startRestore, isPicking, restoreSheet } = useBackupRestore();
   const styles = useStyles();
   return (
-    <Screen isInTabs>
+    <Screen isInTabs isLaunchScreen>
       <View style={styles.content}>
         <RotationIllustration />
         <Text role="heading" variant="title" isCentered>

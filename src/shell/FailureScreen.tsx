@@ -31,7 +31,7 @@ interface FailureScreenProps {
 
 export function FailureScreen({ reason, onRetry }: FailureScreenProps) {
   return (
-    <Screen>
+    <Screen isLaunchScreen>
       <EmptyState {...CONTENT_BY_REASON[reason]}>
         {reason !== 'newerDatabase' && <Button label="Retry" onPress={onRetry} />}
       </EmptyState>

@@ -12,10 +12,15 @@ const DELAYED_FADE_IN = {
   animationFillMode: 'backwards',
 } as const;
 
+interface DeferredContentProps {
+  isDisabled?: boolean;
+  children: ReactNode;
+}
+
 /** Mounts `children` after the first frame, so that a screen opens without waiting for them. */
-export function DeferredContent({ children }: { children: ReactNode }) {
+export function DeferredContent({ isDisabled = false, children }: DeferredContentProps) {
   const { colors } = useTheme();
-  const isReady = useDeferredValue(true, false);
+  const isReady = useDeferredValue(true, isDisabled);
   if (isReady) return children;
   return (
     <Animated.View style={[styles.placeholder, DELAYED_FADE_IN]}>

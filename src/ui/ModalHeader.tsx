@@ -70,7 +70,7 @@ export function ModalHeader(props: ModalHeaderProps) {
 
 const styles = StyleSheet.create({
   header: { minHeight: 52, flexDirection: 'row', alignItems: 'center' },
-  side: { flexGrow: 1, flexBasis: 92, flexShrink: 0, alignItems: 'flex-start' },
+  side: { flexGrow: 1, flexBasis: 86, flexShrink: 0, alignItems: 'flex-start' },
   end: { alignItems: 'flex-end' },
   action: {
     minHeight: MIN_TOUCH_SIZE,

@@ -18,6 +18,8 @@ interface ScreenProps {
   isAvoidingKeyboard?: boolean;
   /** True when the tab bar already covers the bottom inset. */
   isInTabs?: boolean;
+  /** True when the screen can replace the splash screen, so that its content is in the first frame. */
+  isLaunchScreen?: boolean;
   children: ReactNode;
 }
 
@@ -41,7 +43,7 @@ export function Screen(props: ScreenProps) {
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       {header}
-      <DeferredContent>
+      <DeferredContent isDisabled={props.isLaunchScreen}>
         {isScrollable ? (
           <KeyboardAwareScrollView
             bottomOffset={KEYBOARD_OFFSET}

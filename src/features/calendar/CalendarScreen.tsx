@@ -83,7 +83,7 @@ function MonthView({ navigation, route }: TabScreenProps<'Calendar'>) {
   );
 
   return (
-    <Screen isInTabs isScrollable={false} header={header}>
+    <Screen isInTabs isLaunchScreen isScrollable={false} header={header}>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         <View style={styles.inset}>
           <ProfileRadioChips
