@@ -2,8 +2,8 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 
 import { buildPlannerData, buildSchedule } from '../testing/builders';
-import { pressButton } from '../testing/editorActions';
 import { openDayDetail } from '../testing/openDayDetail';
+import { pressButton } from '../testing/userActions';
 
 const DATA = buildPlannerData([buildSchedule()]);
 
