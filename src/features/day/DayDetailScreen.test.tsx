@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import {
   buildOneDayException,
@@ -131,4 +131,15 @@ describe('without a rotation', () => {
 
     expect(screen.queryByRole('button', { name: 'Swap' })).toBeNull();
   });
+});
+
+test('keeps an editor that opens while the sheet is closing', async () => {
+  await openDayDetail(readHousehold(), 'Thursday 12 March');
+  const addNoteButton = screen.getByRole('button', { name: 'Add note' });
+
+  await fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+  await fireEvent.press(addNoteButton);
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+
+  expect(screen.getByRole('heading', { name: 'New note' })).toBeOnTheScreen();
 });

@@ -1,4 +1,5 @@
-import { useMemo } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useMemo, useState } from 'react';
 
 import { ProfileAvatar } from '../../components/ProfileAvatar';
 import { formatLongDate } from '../../domain/dateFormat';
@@ -37,6 +38,13 @@ function describeDay({ timeZone }: Profile, date: LocalDate, day: ProfileDay): s
 
 export function DayDetailScreen({ navigation, route }: StackScreenProps<'DayDetail'>) {
   const { profileId, date } = route.params;
+  const [isClosed, setIsClosed] = useState(false);
+  // An editor can open while the sheet is closing. Going back then would close the editor instead.
+  useFocusEffect(
+    useCallback(() => {
+      if (isClosed) navigation.goBack();
+    }, [isClosed, navigation]),
+  );
   const schedules = useSchedules();
   const isThisYear = getYear(useToday()) === getYear(date);
   const groups = useMemo(
@@ -66,7 +74,7 @@ export function DayDetailScreen({ navigation, route }: StackScreenProps<'DayDeta
           ? `${onlyGroup.profile.name} · ${describeDay(onlyGroup.profile, date, onlyGroup.day)}`
           : 'Tap a name to change their day'
       }
-      onClose={navigation.goBack}
+      onClose={() => setIsClosed(true)}
     >
       {!onlyGroup && addButtons}
       {groups.map(({ profile, day }) => (
