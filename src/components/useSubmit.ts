@@ -9,7 +9,6 @@ interface SubmitOptions {
 }
 
 export const SAVE_FAILURE_TITLE = 'Could not save. Nothing was changed.';
-export const DELETE_FAILURE_TITLE = 'Could not delete. Nothing was changed.';
 /** For a form whose invalid field can be scrolled out of view. */
 export const INVALID_FORM_TITLE = 'Check the marked field';
 

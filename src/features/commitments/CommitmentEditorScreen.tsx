@@ -2,9 +2,9 @@ import Lock from 'lucide-react-native/icons/lock';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 
-import { useConfirmation } from '../../components/useConfirmation';
+import { useDeletion } from '../../components/useDeletion';
 import { useEditorExit } from '../../components/useEditorExit';
-import { DELETE_FAILURE_TITLE, INVALID_FORM_TITLE, useSubmit } from '../../components/useSubmit';
+import { INVALID_FORM_TITLE, useSubmit } from '../../components/useSubmit';
 import { formatCommitmentLength } from '../../domain/commitmentFormat';
 import { isWeekly } from '../../domain/commitments';
 import { MAX_NOTE_LENGTH, MAX_TITLE_LENGTH } from '../../domain/limits';
@@ -43,7 +43,7 @@ function CommitmentEditor({ schedule, navigation, route }: ScreenProps & { sched
   const { commitmentId, date } = route.params;
   const { profile } = schedule;
   const { generateId, getCurrentTime, showToast } = useServices();
-  const requestConfirmation = useConfirmation();
+  const requestDeletion = useDeletion();
   const commands = useCommands();
   const { hour24 } = useSettings();
   const today = useTodayInZone(profile.timeZone);
@@ -82,17 +82,12 @@ function CommitmentEditor({ schedule, navigation, route }: ScreenProps & { sched
   }
 
   async function deleteCommitment() {
-    const isConfirmed = await requestConfirmation({
+    const isDeleted = await requestDeletion(() => commands.deleteCommitment(initialCommitment), {
       title: `Delete ${initialCommitment.title}?`,
       message: isWeekly(initialCommitment)
         ? 'This removes it from every week, past ones too.'
         : undefined,
-      actions: [{ id: 'delete', label: 'Delete', isDestructive: true }],
-    });
-    if (!isConfirmed) return;
-    const isDeleted = await submit(() => commands.deleteCommitment(initialCommitment), {
       successTitle: 'Commitment deleted',
-      failureTitle: DELETE_FAILURE_TITLE,
     });
     if (isDeleted) exitEditor();
   }

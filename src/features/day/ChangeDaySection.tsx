@@ -6,12 +6,10 @@ import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { ShiftTypeChips } from '../../components/ShiftTypeChips';
-import { assignShift, revertDayToRotation } from '../../domain/exceptionEdits';
 import { MAX_SEGMENTS_PER_DAY } from '../../domain/limits';
-import { getShiftTypeLabel, listNearbyShiftTypes, listShiftTypes } from '../../domain/shiftTypes';
-import type { LocalDate, Schedule, ShiftType } from '../../domain/types';
+import { listNearbyShiftTypes, listShiftTypes } from '../../domain/shiftTypes';
+import type { LocalDate, Schedule } from '../../domain/types';
 import { useStackNavigation } from '../../navigation/routes';
-import { useServices } from '../../store/plannerContext';
 import { Chip, ChipGroup } from '../../ui/Chip';
 import { Section } from '../../ui/Section';
 import { useTheme } from '../../ui/theme';
@@ -26,9 +24,8 @@ interface ChangeDaySectionProps {
 
 export function ChangeDaySection({ schedule, date, day }: ChangeDaySectionProps) {
   const navigation = useStackNavigation();
-  const { generateId } = useServices();
   const { colors } = useTheme();
-  const applyChange = useDayChange(schedule);
+  const { selectShiftType, revertDay } = useDayChange(schedule, date);
   const [isShowingAll, setIsShowingAll] = useState(false);
   const { rotations } = schedule;
   const nearbyTypes = useMemo(() => listNearbyShiftTypes(rotations, date), [rotations, date]);
@@ -37,17 +34,6 @@ export function ChangeDaySection({ schedule, date, day }: ChangeDaySectionProps)
   const params = { profileId: schedule.profile.id, date };
   const swatch = { text: colors.accent, tint: colors.surface };
   const segmentCount = day.shiftType.length;
-
-  const selectShiftType = (shiftType: ShiftType) =>
-    applyChange(
-      (stored) => assignShift(stored, date, shiftType, generateId),
-      `Changed to ${getShiftTypeLabel(shiftType)}`,
-    );
-  const revertDay = () =>
-    applyChange(
-      (stored) => revertDayToRotation(stored, date, generateId),
-      day.hasRotation ? 'Back on the rotation' : 'Day cleared',
-    );
 
   return (
     <Section title="Change this day">

@@ -1,9 +1,9 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 
-import { useConfirmation } from '../../components/useConfirmation';
+import { useDeletion } from '../../components/useDeletion';
 import { useEditorExit } from '../../components/useEditorExit';
-import { DELETE_FAILURE_TITLE, useSubmit } from '../../components/useSubmit';
+import { useSubmit } from '../../components/useSubmit';
 import { formatLongDate } from '../../domain/dateFormat';
 import { MAX_NOTE_LENGTH } from '../../domain/limits';
 import type { DayNote } from '../../domain/types';
@@ -25,7 +25,7 @@ export function NoteEditorScreen({ navigation, route }: StackScreenProps<'NoteEd
   const { profileId, date, noteId } = route.params;
   const schedule = useSchedule(profileId);
   const { generateId } = useServices();
-  const requestConfirmation = useConfirmation();
+  const requestDeletion = useDeletion();
   const commands = useCommands();
   const { submit, isSubmitting } = useSubmit();
   const [initialNote] = useState<DayNote>(
@@ -51,14 +51,9 @@ export function NoteEditorScreen({ navigation, route }: StackScreenProps<'NoteEd
   }
 
   async function deleteNote() {
-    const isConfirmed = await requestConfirmation({
+    const isDeleted = await requestDeletion(() => commands.deleteNote(note), {
       title: 'Delete this note?',
-      actions: [{ id: 'delete', label: 'Delete', isDestructive: true }],
-    });
-    if (!isConfirmed) return;
-    const isDeleted = await submit(() => commands.deleteNote(note), {
       successTitle: 'Note deleted',
-      failureTitle: DELETE_FAILURE_TITLE,
     });
     if (isDeleted) exitEditor();
   }

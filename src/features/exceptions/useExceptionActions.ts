@@ -1,7 +1,8 @@
 import { useCallback } from 'react';
 
 import { useConfirmation } from '../../components/useConfirmation';
-import { DELETE_FAILURE_TITLE, useSubmit } from '../../components/useSubmit';
+import { useDeletion } from '../../components/useDeletion';
+import { useSubmit } from '../../components/useSubmit';
 import { isLeave } from '../../domain/exceptionSummary';
 import type { RotationException, Schedule } from '../../domain/types';
 import { findRotationErrors } from '../../domain/validation/rotationValidator';
@@ -16,6 +17,7 @@ export function useExceptionActions({ profile, rotations }: Schedule) {
   const today = useTodayInZone(profile.timeZone);
   const { submit, isSubmitting } = useSubmit();
   const requestConfirmation = useConfirmation();
+  const requestDeletion = useDeletion();
 
   async function saveException(exception: RotationException, successTitle: string) {
     const [errorMessage] = Object.values(findRotationErrors(exception));
@@ -30,20 +32,15 @@ export function useExceptionActions({ profile, rotations }: Schedule) {
   }
 
   const deleteException = useCallback(
-    async (exception: RotationException) => {
+    (exception: RotationException) => {
       const noun = isLeave(exception) ? 'Leave' : 'Exception';
-      const isConfirmed = await requestConfirmation({
+      return requestDeletion(() => commands.deleteRotation(exception), {
         title: `Delete this ${noun.toLowerCase()}?`,
         message: `${describeException(exception, { today, hour24 })}\n\nIts days go back to what they were without it.`,
-        actions: [{ id: 'delete', label: 'Delete', isDestructive: true }],
-      });
-      if (!isConfirmed) return false;
-      return submit(() => commands.deleteRotation(exception), {
         successTitle: `${noun} deleted`,
-        failureTitle: DELETE_FAILURE_TITLE,
       });
     },
-    [requestConfirmation, commands, submit, today, hour24],
+    [requestDeletion, commands, today, hour24],
   );
 
   return { saveException, deleteException, isSubmitting };

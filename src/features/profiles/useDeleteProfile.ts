@@ -1,9 +1,9 @@
 import { useCallback } from 'react';
 
-import { DELETE_FAILURE_TITLE, useSubmit } from '../../components/useSubmit';
+import { useDeletion } from '../../components/useDeletion';
 import { formatCount, formatList } from '../../domain/textFormat';
 import type { Schedule } from '../../domain/types';
-import { useCommands, useServices } from '../../store/plannerContext';
+import { useCommands } from '../../store/plannerContext';
 import { listScheduleCounts } from './listScheduleCounts';
 
 function describeDeletion(schedule: Schedule): string {
@@ -16,23 +16,16 @@ function describeDeletion(schedule: Schedule): string {
 
 /** Returns a function that asks, deletes, and resolves to true when the profile is gone. */
 export function useDeleteProfile(): (schedule: Schedule) => Promise<boolean> {
-  const { showDialog } = useServices();
   const { deleteProfile } = useCommands();
-  const { submit } = useSubmit();
+  const requestDeletion = useDeletion();
 
   return useCallback(
-    async (schedule) => {
-      const actionId = await showDialog({
+    (schedule) =>
+      requestDeletion(() => deleteProfile(schedule.profile.id), {
         title: `Delete ${schedule.profile.name}?`,
         message: describeDeletion(schedule),
-        actions: [{ id: 'delete', label: 'Delete', isDestructive: true }],
-      });
-      if (actionId === null) return false;
-      return submit(() => deleteProfile(schedule.profile.id), {
         successTitle: 'Profile deleted',
-        failureTitle: DELETE_FAILURE_TITLE,
-      });
-    },
-    [showDialog, deleteProfile, submit],
+      }),
+    [requestDeletion, deleteProfile],
   );
 }
