@@ -2,18 +2,15 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 
 import { useStackNavigation } from '../navigation/routes';
-import type { Services } from '../platform/services';
-import { useServices } from '../store/plannerContext';
+import type { Dialog } from '../platform/services';
+import { useConfirmation } from './useConfirmation';
 
-export async function confirmDiscard(showDialog: Services['showDialog']): Promise<boolean> {
-  const actionId = await showDialog({
-    title: 'Discard changes?',
-    message: 'What you entered here has not been saved.',
-    actions: [{ id: 'discard', label: 'Discard', isDestructive: true }],
-    cancelLabel: 'Keep editing',
-  });
-  return actionId === 'discard';
-}
+export const DISCARD_DIALOG: Dialog<'discard'> = {
+  title: 'Discard changes?',
+  message: 'What you entered here has not been saved.',
+  actions: [{ id: 'discard', label: 'Discard', isDestructive: true }],
+  cancelLabel: 'Keep editing',
+};
 
 /**
  * Asks before the screen is left in any way while `hasUnsavedChanges` is true. Returns the function
@@ -21,12 +18,13 @@ export async function confirmDiscard(showDialog: Services['showDialog']): Promis
  */
 export function useEditorExit(hasUnsavedChanges: boolean): (navigate?: () => void) => void {
   const navigation = useStackNavigation();
-  const { showDialog } = useServices();
+  const confirmAction = useConfirmation();
   const hasExitedRef = useRef(false);
 
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
-    if (hasExitedRef.current || (await confirmDiscard(showDialog)))
+    if (hasExitedRef.current || (await confirmAction(DISCARD_DIALOG))) {
       navigation.dispatch(data.action);
+    }
   });
 
   return (navigate = () => navigation.goBack()) => {

@@ -1,10 +1,10 @@
 import type { ShiftType } from '../../domain/types';
-import { useServices } from '../../store/plannerContext';
 import { FullScreenModal } from '../../ui/FullScreenModal';
 import { ModalHeader } from '../../ui/ModalHeader';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
-import { confirmDiscard } from '../useEditorExit';
+import { useConfirmation } from '../useConfirmation';
+import { DISCARD_DIALOG } from '../useEditorExit';
 import { ShiftTypeForm } from './ShiftTypeForm';
 import { useShiftForm } from './useShiftForm';
 
@@ -23,11 +23,11 @@ interface ShiftTypeEditorProps {
 
 export function ShiftTypeEditor(props: ShiftTypeEditorProps) {
   const { title, description, initialShiftType, findNotice, onSave, onClose } = props;
-  const { showDialog } = useServices();
+  const confirmAction = useConfirmation();
   const { shiftType, setShiftType, hasChanges, validateShiftType } = useShiftForm(initialShiftType);
 
   async function closeEditor() {
-    if (!hasChanges || (await confirmDiscard(showDialog))) onClose();
+    if (!hasChanges || (await confirmAction(DISCARD_DIALOG))) onClose();
   }
 
   function saveShiftType() {

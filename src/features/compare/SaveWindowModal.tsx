@@ -2,7 +2,8 @@ import { useMemo, useState } from 'react';
 
 import { ProfileAvatar } from '../../components/ProfileAvatar';
 import { TimeField } from '../../components/TimeField';
-import { confirmDiscard } from '../../components/useEditorExit';
+import { useConfirmation } from '../../components/useConfirmation';
+import { DISCARD_DIALOG } from '../../components/useEditorExit';
 import { useSubmit } from '../../components/useSubmit';
 import { formatLongDate, formatShortDate } from '../../domain/dateFormat';
 import { MAX_TITLE_LENGTH } from '../../domain/limits';
@@ -59,7 +60,8 @@ interface SaveWindowModalProps {
 export function SaveWindowModal({ comparison, freeWindow, onClose }: SaveWindowModalProps) {
   const { timeZone } = comparison;
   const profiles = comparison.schedules.map(({ profile }) => profile);
-  const { generateId, showDialog } = useServices();
+  const { generateId } = useServices();
+  const confirmAction = useConfirmation();
   const { saveCommitments } = useCommands();
   const { hour24 } = useSettings();
   const { submit, isSubmitting } = useSubmit();
@@ -94,7 +96,7 @@ export function SaveWindowModal({ comparison, freeWindow, onClose }: SaveWindowM
   async function requestClose() {
     const hasChanges =
       title !== DEFAULT_TITLE || times.start !== windowTimes.start || times.end !== windowTimes.end;
-    if (!hasChanges || (await confirmDiscard(showDialog))) onClose();
+    if (!hasChanges || (await confirmAction(DISCARD_DIALOG))) onClose();
   }
 
   return (

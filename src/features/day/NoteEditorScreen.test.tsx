@@ -88,3 +88,15 @@ test('asks before discarding typed text', async () => {
 
   expect((await app.findDialog()).title).toBe('Discard changes?');
 });
+
+test('asks once after a double tap on Cancel', async () => {
+  const app = await openEditor('Add note');
+  await fireEvent.changeText(screen.getByLabelText('Note'), 'Bring keys');
+  const cancelButton = screen.getByRole('button', { name: 'Cancel' });
+
+  await fireEvent.press(cancelButton);
+  await fireEvent.press(cancelButton);
+  await app.answerDialog('Keep editing');
+
+  expect(app.getOpenDialog()).toBeNull();
+});
