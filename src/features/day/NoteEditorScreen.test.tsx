@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildNote, buildPlannerData, buildSchedule } from '../../testing/builders';
 import { openDayDetail } from '../../testing/openDayDetail';
