@@ -98,7 +98,9 @@ export function buildMonthGrid(
   const sleepIntervals = mergeIntervals(
     busyIntervals.filter(({ kind }) => kind === 'sleep' || kind === 'recoverySleep'),
   );
-  const knownUntilUtc = findKnownLimit(schedules)?.endUtc ?? Infinity;
+  // Only shared days off use the limit, and finding it reads the whole history.
+  const knownLimit = onlySchedule ? null : findKnownLimit(schedules);
+  const knownUntilUtc = knownLimit?.endUtc ?? Infinity;
   const isFreeOfWork = (day: Interval) =>
     day.endUtc <= knownUntilUtc && !workIntervals.some((work) => hasOverlap(work, day));
 
