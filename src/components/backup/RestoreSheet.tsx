@@ -1,9 +1,10 @@
 import { formatCount, formatList } from '../../domain/textFormat';
 import type { PlannerData, Schedule } from '../../domain/types';
-import { useCommands, useSchedules, useServices } from '../../store/plannerContext';
+import { useCommands, useSchedules } from '../../store/plannerContext';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { Sheet } from '../../ui/Sheet';
+import { useConfirmation } from '../useConfirmation';
 import { useSubmit } from '../useSubmit';
 import { waitForNextFrame } from '../waitForNextFrame';
 import { RecordCountTable } from './RecordCountTable';
@@ -22,18 +23,17 @@ function describeProfiles(schedules: readonly Schedule[]): string {
 export function RestoreSheet({ backup, onClose }: { backup: PlannerData; onClose(): void }) {
   const schedules = useSchedules();
   const { replaceData } = useCommands();
-  const { showDialog } = useServices();
+  const confirmAction = useConfirmation();
   const { exportBackup, isExporting } = useBackupExport();
   const { submit, isSubmitting } = useSubmit();
   const hasData = schedules.length > 0;
 
-  async function confirmReplacement(): Promise<boolean> {
-    const actionId = await showDialog({
+  function confirmReplacement(): Promise<boolean> {
+    return confirmAction({
       title: 'Replace everything on this phone?',
       message: `This removes ${formatCount(schedules.length, 'profile')} with all shifts, commitments and notes, and cannot be undone.`,
       actions: [{ id: 'replace', label: 'Replace', isDestructive: true }],
     });
-    return actionId === 'replace';
   }
 
   async function restoreBackup() {

@@ -4,9 +4,9 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 
 import { RecoverySleepPrompt } from '../../components/RecoverySleepPrompt';
+import { useConfirmation } from '../../components/useConfirmation';
 import { useEditorExit } from '../../components/useEditorExit';
 import type { StackScreenProps } from '../../navigation/routes';
-import { useServices } from '../../store/plannerContext';
 import { Button } from '../../ui/Button';
 import { ModalHeader } from '../../ui/ModalHeader';
 import { Screen } from '../../ui/Screen';
@@ -19,7 +19,7 @@ import { useProfileForm } from './useProfileForm';
 
 export function ProfileEditorScreen({ navigation, route }: StackScreenProps<'ProfileEditor'>) {
   const { profileId, draftRotation = null } = route.params ?? {};
-  const { showDialog } = useServices();
+  const confirmAction = useConfirmation();
   const isFocused = useIsFocused();
   const form = useProfileForm(profileId, draftRotation);
   const exitEditor = useEditorExit(form.hasUnsavedChanges);
@@ -42,12 +42,12 @@ export function ProfileEditorScreen({ navigation, route }: StackScreenProps<'Pro
   /** Resolves to true when the user agrees and the save succeeds. */
   async function requestSave(message: string): Promise<boolean> {
     if (!form.validateProfile()) return false;
-    const actionId = await showDialog({
+    const isConfirmed = await confirmAction({
       title: 'Save this profile first?',
       message,
       actions: [{ id: 'save', label: 'Save and continue' }],
     });
-    return actionId === 'save' && form.saveProfile();
+    return isConfirmed && form.saveProfile();
   }
 
   /** Exceptions and commitments are stored as they are entered, so their profile must exist. */
