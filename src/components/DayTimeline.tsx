@@ -10,8 +10,6 @@ interface DayTimelineProps {
   height: number;
   /** Replaces each shift's own colour, where colour means the person. */
   shiftColor?: string;
-  /** Without it the timeline is decorative. */
-  accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -36,19 +34,14 @@ export function getSpanColor(
   }
 }
 
-/** One day from left to right. */
+/** One day from left to right. Decorative: the text around it carries the same facts. */
 export function DayTimeline(props: DayTimelineProps) {
-  const { spans, height, shiftColor, accessibilityLabel, style } = props;
+  const { spans, height, shiftColor, style } = props;
   const theme = useTheme();
   const borderRadius = Math.min(6, height / 2);
-  const accessibilityProps =
-    accessibilityLabel === undefined
-      ? undefined
-      : ({ accessible: true, role: 'img', 'aria-label': accessibilityLabel } as const);
 
   return (
     <View
-      {...accessibilityProps}
       style={[styles.track, { height, borderRadius, backgroundColor: theme.colors.fill }, style]}
     >
       {spans.map((span, index) => (

@@ -1,7 +1,6 @@
 import Moon from 'lucide-react-native/icons/moon';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Sun from 'lucide-react-native/icons/sun';
-import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useStackNavigation } from '../navigation/routes';
@@ -43,8 +42,8 @@ function RotationIllustration() {
   );
 }
 
-/** Stands in for a tab until one profile exists. `children` adds an action. */
-export function NoProfilesScreen({ children }: { children?: ReactNode }) {
+/** Stands in for a tab until one profile exists. */
+export function NoProfilesScreen() {
   const navigation = useStackNavigation();
   const { startRestore, isPicking, restoreSheet } = useBackupRestore();
   const styles = useStyles();
@@ -65,7 +64,6 @@ export function NoProfilesScreen({ children }: { children?: ReactNode }) {
           isBusy={isPicking}
           onPress={startRestore}
         />
-        {children}
         {restoreSheet}
       </View>
       <View style={styles.footer}>
